@@ -1,0 +1,73 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { photoPicker } from "@/services/photoPicker";
+import { createBrowserFiles } from "./browserFiles";
+import { createBrowserScheduler } from "./browserScheduler";
+import { createWeatherSource } from "./weatherSource";
+
+async function downloadFile(uri, { fileName }) {
+  const link = document.createElement("a");
+  link.href = uri;
+  link.download = fileName;
+  link.click();
+}
+
+// The real picker, without the transfer to a cache directory.
+async function pickDocument() {
+  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  return canceled ? null : { uri: assets[0].uri, size: assets[0].size };
+}
+
+function createPhotoPicker({ isCameraDenied }) {
+  return {
+    ...photoPicker,
+    pickPhotos: async (options) =>
+      isCameraDenied && options.source === "camera"
+        ? { isDenied: true, uris: [] }
+        : photoPicker.pickPhotos(options),
+  };
+}
+
+function createDeviceLock(option) {
+  return {
+    hasCredential: async () => option !== "none",
+    authenticate: async () => option !== "fail" && option !== "none",
+    async setSwitcherProtection() {},
+  };
+}
+
+function exposeSchedulerControls(scheduler) {
+  globalThis.dev = {
+    ...globalThis.dev,
+    scheduled: () =>
+      scheduler
+        .getPending()
+        .map(({ id, title, at, weekday, time }) =>
+          at ? { id, title, at } : { id, weekday, time },
+        ),
+    setNotificationPermission: scheduler.setPermission,
+    tapNotification: scheduler.emitTap,
+  };
+}
+
+/** Returns the browser's service overrides, configured by the URL's options. */
+export function createStandIns(searchParams) {
+  const scheduler = createBrowserScheduler({
+    isDenied: searchParams.get("notifications") === "denied",
+  });
+  exposeSchedulerControls(scheduler);
+
+  return {
+    deviceLock: createDeviceLock(searchParams.get("lock")),
+    documentPicker: { pickDocument },
+    files: createBrowserFiles(),
+    async openSystemSettings() {
+      console.info("A phone opens the app's system settings here.");
+    },
+    photoPicker: createPhotoPicker({
+      isCameraDenied: searchParams.get("camera") === "denied",
+    }),
+    scheduler,
+    sharing: { shareFile: downloadFile },
+    weatherSource: createWeatherSource(searchParams.get("weather")),
+  };
+}

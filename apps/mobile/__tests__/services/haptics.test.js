@@ -1,0 +1,28 @@
+import { native } from "./nativeModules";
+import { haptics } from "@/services/haptics";
+
+test("playTick plays the selection feedback", () => {
+  haptics.playTick();
+
+  expect(native.haptics.selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test("playSuccess plays the success feedback", () => {
+  haptics.playSuccess();
+
+  expect(native.haptics.notificationAsync).toHaveBeenCalledWith("success");
+});
+
+test.each([
+  ["playTick", "selectionAsync"],
+  ["playSuccess", "notificationAsync"],
+])("%s logs a failure instead of rejecting", async (method, nativeMethod) => {
+  const error = new Error(`${nativeMethod} failed`);
+  native.haptics[nativeMethod].mockRejectedValue(error);
+  const warn = jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+
+  haptics[method]();
+  await new Promise((resolve) => setTimeout(resolve, 0));
+
+  expect(warn).toHaveBeenLastCalledWith(expect.any(String), error);
+});

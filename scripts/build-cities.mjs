@@ -3,7 +3,7 @@ import { writeFileSync } from "node:fs";
 import { formatAsset } from "./cities/format.mjs";
 import { addNames } from "./cities/names.mjs";
 import { readCities } from "./cities/places.mjs";
-import { readTranslations } from "./cities/translations.mjs";
+import { addLocalNames, readTranslations } from "./cities/translations.mjs";
 
 const OUTPUT_URL = new URL(
   "../apps/mobile/assets/data/cities.tsv",
@@ -19,7 +19,7 @@ if (!localeDirectory) {
 }
 
 const cities = addNames(
-  readCities(dumpPath),
+  addLocalNames(readCities(dumpPath), localeDirectory),
   readTranslations(localeDirectory),
 );
 const text = formatAsset(cities);

@@ -5,7 +5,7 @@ import {
 import { SCRIPT_PATTERNS } from "./names.mjs";
 
 // Latin alternate names are numerous, so only the largest cities keep theirs.
-const MIN_POPULATION_FOR_LATIN_ALIASES = 1_000_000;
+const MIN_POPULATION_FOR_LATIN_ALIASES = 4_000_000;
 const MIN_WORD_LENGTH = 3;
 
 const UMLAUT_SPELLINGS = { ä: "ae", ö: "oe", ü: "ue" };
@@ -16,22 +16,16 @@ const VARIANT_RULES = [
   [/\bst\.? /, "saint "],
   [/^fort /, "ft "],
   [/^mount /, "mt "],
-  [/^the | city$/, ""],
+  [/^(the|thành phố) | city$/, ""],
   [/(?<=.)(市|特区)$|(?<=..)都$/, ""],
-  [
-    /ヴ[ァィェォ]?/g,
-    (syllable) =>
-      ({ ヴァ: "バ", ヴィ: "ビ", ヴ: "ブ", ヴェ: "ベ", ヴォ: "ボ" })[syllable],
-  ],
+  [/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]],
 ];
-const GERMAN_RULES = [[/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]]];
 const HAN_SUFFIX_RULE = [/^(\p{Script=Han}+)(?<![市区县镇都])$/u, "$1市"];
 const COUNTRY_RULES = {
   CN: [HAN_SUFFIX_RULE],
   JP: [HAN_SUFFIX_RULE],
   TW: [HAN_SUFFIX_RULE],
   KR: [[/^([가-힣]+)(?<![시군])$/, "$1시"]],
-  VN: [[/^(?!thành phố)(?=[a-zđ])/, "tp "]],
 };
 
 export function getUniqueKeys(names) {
@@ -39,11 +33,7 @@ export function getUniqueKeys(names) {
 }
 
 function listVariants({ spellings, countryCode }) {
-  const rules = [
-    ...VARIANT_RULES,
-    ...GERMAN_RULES,
-    ...(COUNTRY_RULES[countryCode] ?? []),
-  ];
+  const rules = [...VARIANT_RULES, ...(COUNTRY_RULES[countryCode] ?? [])];
   return spellings.flatMap((spelling) => [
     spelling,
     ...rules.map((rule) => spelling.toLowerCase().replace(...rule)),
@@ -60,24 +50,35 @@ function listLaterWords(name) {
   );
 }
 
-function listAliases({ alternateNames, population }) {
-  const patterns = Object.values(SCRIPT_PATTERNS);
+function listAliases({ alternateNames, countryCode, names, population }) {
+  const { ko, ja, zh, ru } = SCRIPT_PATTERNS;
+  const patterns = [ko, ja, zh];
+  // Outside Russia, further Cyrillic names are mostly in other languages.
+  if (countryCode === "RU" || !names.ru) patterns.push(ru);
   if (population >= MIN_POPULATION_FOR_LATIN_ALIASES) {
-    // Lowercase entries are machine transliterations.
-    patterns.push(/^(?=\p{Lu})[\p{Script=Latin} -]+$/u);
+    // Skips machine transliterations (lowercase) and airport codes (uppercase).
+    patterns.push(/^(?=\p{Lu}\p{Ll})[\p{Script=Latin} -]+$/u);
   }
   return alternateNames.filter((name) =>
     patterns.some((pattern) => pattern.test(name)),
   );
 }
 
+/** These are aliases, or "thanh" would list every city of Vietnam. */
+function listVietnameseTitles({ countryCode, names }) {
+  if (countryCode !== "VN") return [];
+  const name = (names.vi ?? names.en).replace(/^thành phố /i, "");
+  return [`TP ${name}`, `Thành phố ${name}`];
+}
+
 export function getSearchKeys(city) {
   const nameKeys = getUniqueKeys(listVariants(city));
+  const aliases = [...listAliases(city), ...listVietnameseTitles(city)];
   return {
     nameKeys,
     wordKeys: [...new Set(Object.values(city.names).flatMap(listLaterWords))],
-    aliasKeys: getUniqueKeys(listAliases(city)).filter(
-      (aliasKey) => !nameKeys.some((nameKey) => nameKey.startsWith(aliasKey)),
+    aliasKeys: getUniqueKeys(aliases).filter(
+      (aliasKey) => !nameKeys.includes(aliasKey),
     ),
   };
 }

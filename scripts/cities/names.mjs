@@ -8,9 +8,9 @@ export const SCRIPT_PATTERNS = {
   ru: /^[а-яё -]+$/i,
 };
 
-// Administrative designations, which people leave out of a city's name.
+// Administrative designations, which people leave out of a name.
 const DISPLAY_AFFIXES = {
-  en: /-(si|shi)$/,
+  en: /^(City|Borough|State) of |-(si|shi)$| (Municipality|Province)$/,
   ko: /( 시|특별시|광역시)$/,
   ja: /(特別市|広域市)$/,
   zh: /(特别市|广域市)$/,
@@ -44,7 +44,9 @@ function omitRomanizations(names = {}) {
 
 function getDisplayName(name, language, countryCode) {
   const affix = DISPLAY_AFFIXES[language];
-  const shortName = affix ? name.replace(affix, "") : name;
+  // A comma in a query starts the region, so a name must not contain one.
+  const [baseName] = name.split(",");
+  const shortName = affix ? baseName.replace(affix, "") : baseName;
   if (countryCode === "KR") return shortName.replace(/(?<=..)시$/, "");
   // GeoNames often has the Icelandic eth in place of the Vietnamese letter.
   if (countryCode === "VN") return shortName.replaceAll("\u00d0", "\u0110");
@@ -91,15 +93,22 @@ export function addNames(cities, translations) {
     };
     const spellings = [
       city.name,
+      city.localName,
       ...Object.values(names),
-      ...Object.values({ ...cityNames, ...city.names }),
+      // The official and Traditional Chinese forms stay searchable.
+      cityNames.ko,
+      cityNames.ja,
+      cityNames.zh,
       ...(city.spellings ?? []),
     ].filter(Boolean);
     return {
       ...city,
       names,
       spellings,
-      regionNames: simplifyNames(regionNames),
+      regionNames: getDisplayNames(
+        simplifyNames(regionNames),
+        city.countryCode,
+      ),
     };
   });
 }

@@ -1,16 +1,17 @@
 import { execFileSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import path from "node:path";
 import { LANGUAGES } from "../../apps/mobile/src/utils/languages.js";
 
 const PROCESS_OPTIONS = { encoding: "utf8", maxBuffer: 64 * 1024 * 1024 };
 const CATALOG_ENTRY = /^msgid "(.+)"\nmsgstr (".+")$/gm;
 
+function getCatalogPath(localeDirectory, language) {
+  return path.join(localeDirectory, language, "LC_MESSAGES/geonames.mo");
+}
+
 function readCatalog(localeDirectory, language) {
-  const catalogPath = path.join(
-    localeDirectory,
-    language,
-    "LC_MESSAGES/geonames.mo",
-  );
+  const catalogPath = getCatalogPath(localeDirectory, language);
   const text = execFileSync(
     "msgunfmt",
     ["--no-wrap", catalogPath],
@@ -36,6 +37,25 @@ export function readTranslations(localeDirectory) {
     }
   }
   return translations;
+}
+
+function getLocalLanguage({ countryCode }) {
+  return new Intl.Locale(`und-${countryCode}`).maximize().language;
+}
+
+/** Adds `localName`, the name in the country's main language ("Firenze"). */
+export function addLocalNames(cities, localeDirectory) {
+  const catalogs = new Map(
+    [...new Set(cities.map(getLocalLanguage))]
+      .filter((language) =>
+        existsSync(getCatalogPath(localeDirectory, language)),
+      )
+      .map((language) => [language, readCatalog(localeDirectory, language)]),
+  );
+  return cities.map((city) => ({
+    ...city,
+    localName: catalogs.get(getLocalLanguage(city))?.get(city.id),
+  }));
 }
 
 /** Returns a Map from each of `names` to its form in Simplified Chinese. */

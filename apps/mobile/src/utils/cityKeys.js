@@ -7,6 +7,20 @@ const IGNORED_CHARACTERS = /['`‘ʻʼʾʿー]/g;
 const HIRAGANA = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
+// Foreign names have two Japanese spellings: ヴェネツィア and ベネチア.
+const KATAKANA_VARIANTS = {
+  ヴァ: "バ",
+  ヴィ: "ビ",
+  ヴェ: "ベ",
+  ヴォ: "ボ",
+  ヴ: "ブ",
+  ツィ: "チ",
+};
+const KATAKANA_VARIANT_PATTERN = new RegExp(
+  Object.keys(KATAKANA_VARIANTS).join("|"),
+  "g",
+);
+
 const FINAL_JAMO = "ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ";
 const INITIAL_JAMO = "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ";
 const FINAL_JAMO_PATTERN = new RegExp(`[${FINAL_JAMO}]`, "g");
@@ -25,9 +39,10 @@ function convertToInitialJamo(finalJamo) {
  */
 export function splitCityWords(text) {
   return foldText(text)
+    .replace(HIRAGANA, convertToKatakana)
+    .replace(KATAKANA_VARIANT_PATTERN, (kana) => KATAKANA_VARIANTS[kana])
     .normalize("NFD")
     .replace(FINAL_JAMO_PATTERN, convertToInitialJamo)
-    .replace(HIRAGANA, convertToKatakana)
     .replace(IGNORED_CHARACTERS, "")
     .split(WORD_SEPARATORS)
     .filter(Boolean);

@@ -21,21 +21,19 @@ function collectRowIndexes(index, scans, areaKeys) {
   return [...rowIndexes];
 }
 
-function matchNames(index, { cityKey, areaKeys }) {
+function matchTerms(index, { cityKey, areaKeys }) {
+  const prefixPattern = `\t${cityKey}`;
+  const exactPattern = `\t${cityKey}\t`;
   const scans = [
-    [index.nameKeys, `\t${cityKey}\t`],
-    [index.nameKeys, `\t${cityKey}`],
-    [index.wordKeys, `\t${cityKey}`],
+    [index.nameKeys, exactPattern],
+    [index.aliasKeys, exactPattern],
+    [index.nameKeys, prefixPattern],
+    [index.wordKeys, prefixPattern],
   ];
-  return collectRowIndexes(index, scans, areaKeys);
-}
-
-function matchAliases(index, { cityKey, areaKeys }) {
-  const scans = [
-    [index.aliasKeys, `\t${cityKey}\t`],
-    [index.aliasKeys, `\t${cityKey}`],
-  ];
-  return collectRowIndexes(index, scans, areaKeys);
+  const rowIndexes = collectRowIndexes(index, scans, areaKeys);
+  if (rowIndexes.length > 0) return rowIndexes;
+  // Prefixes of nicknames and former names would look unrelated in a list.
+  return collectRowIndexes(index, [[index.aliasKeys, prefixPattern]], areaKeys);
 }
 
 /**
@@ -45,36 +43,31 @@ function matchAliases(index, { cityKey, areaKeys }) {
 function parseQuery(query) {
   const [cityText, ...areaTexts] = query.split(COMMA);
   const words = splitCityWords(cityText);
-  const splits = [[words, []]];
+  if (words.length === 0) return [];
+
+  const splits = [];
   for (let count = 1; count <= MAX_AREA_WORDS; count += 1) {
     splits.push([words.slice(0, -count), words.slice(-count)]);
   }
   splits.push([words.slice(1), words.slice(0, 1)]);
 
-  const explicitAreaKeys = areaTexts.map(getCityKey);
-  return splits
-    .filter(([cityWords]) => cityWords.length > 0)
+  const areaKeys = areaTexts.map(getCityKey);
+  const splitTerms = splits
     .map(([cityWords, areaWords]) => ({
       cityKey: cityWords.join(""),
-      areaKeys: [areaWords.join(""), ...explicitAreaKeys].filter(Boolean),
-    }));
+      areaKeys: [areaWords.join(""), ...areaKeys],
+    }))
+    .filter(({ cityKey }) => cityKey.length > 1);
+  return [{ cityKey: words.join(""), areaKeys }, ...splitTerms];
 }
 
-function matchQuery(index, query) {
+/** Ranks exact matches, then prefixes, then later words, each by population. */
+export function searchCities(index, query, language) {
   for (const terms of parseQuery(query)) {
-    // Aliases include nicknames and former names, so they never join a list of
-    // name matches.
-    for (const matchTerms of [matchNames, matchAliases]) {
-      const rowIndexes = matchTerms(index, terms);
-      if (rowIndexes.length > 0) return rowIndexes;
+    const rowIndexes = matchTerms(index, terms);
+    if (rowIndexes.length > 0) {
+      return rowIndexes.map((rowIndex) => readCity(index, rowIndex, language));
     }
   }
   return [];
-}
-
-/** Returns exact matches, then prefixes, then later words, each by population. */
-export function searchCities(index, query, language) {
-  return matchQuery(index, query).map((rowIndex) =>
-    readCity(index, rowIndex, language),
-  );
 }

@@ -16,7 +16,7 @@ import { DEFAULT_SETTINGS } from "@/utils/settings";
 
 const MAX_GENERATED_TEXT_LENGTH = 500;
 const INSTANT_PATTERN =
-  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+  /^[12]\d{3}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const BUILT_IN_KEYS = BUILT_IN_CATEGORIES.map(({ builtInKey }) => builtInKey);
 

@@ -36,3 +36,8 @@ export function getPortableSettings(settings) {
     milestoneRemindersOn: settings.milestoneRemindersOn,
   };
 }
+
+/** Omits the closing brace, so that a streamed property can follow. */
+export function toUnclosedJson(object) {
+  return JSON.stringify(object).slice(0, -1);
+}

@@ -1,10 +1,8 @@
-// Photos are converted in slices, so that the caller can yield between them.
-import { fromByteArray, toByteArray } from "base64-js";
+import { toByteArray } from "base64-js";
 import { BackupError } from "./backupError";
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
-// Base64 maps 3 bytes to 4 characters, so only the last slice has padding.
-const SLICE_BYTE_COUNT = 3 * 16_384;
+// A multiple of 4, so that each slice is valid base64.
 const SLICE_CHARACTER_COUNT = 4 * 16_384;
 const NON_BASE64_CHARACTER = /[^A-Za-z0-9+/]/;
 const PADDINGS = ["=", "=="];
@@ -13,13 +11,7 @@ export function hasJpegSignature(bytes) {
   return JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-export function* encodePhotoData(bytes) {
-  for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
-    yield fromByteArray(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
-  }
-}
-
-/** Yields the bytes of `data`; throws unless it is the base64 of a JPEG. */
+/** Yields `data` as byte slices; throws unless it is the base64 of a JPEG. */
 export function* decodePhotoData(data, location) {
   function assertValid(condition) {
     if (!condition) throw new BackupError("brokenPhoto", { location });

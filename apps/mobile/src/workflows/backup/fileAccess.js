@@ -17,19 +17,3 @@ export async function withWriter(files, path, task) {
     await writer.close();
   }
 }
-
-export async function readStoredFile(files, path) {
-  return withReader(files, await files.getUri(path), async (reader) => {
-    const bytes = new Uint8Array(reader.size);
-    let offset = 0;
-    while (offset < bytes.length) {
-      const chunk = await reader.read(bytes.length - offset);
-      if (chunk.length === 0) {
-        throw new Error(`${path} ended at byte ${offset} of ${bytes.length}`);
-      }
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
-  });
-}

@@ -3,17 +3,15 @@ import { listAllPhotos, listRecordsAfter } from "@/db/backup/bulkQueries";
 import { listCategories } from "@/db/categories";
 import { getProfile } from "@/db/profile";
 import { countRecords } from "@/db/records";
-import { BACKUP_FORMAT, BACKUP_VERSION } from "@/utils/backup/format";
-import { encodePhotoData, hasJpegSignature } from "@/utils/backup/photoData";
-import { readStoredFile } from "./fileAccess";
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  toUnclosedJson,
+} from "@/utils/backup/format";
+import { writePhotos } from "./writePhotos";
 
 // For progress, one photo counts as this many records.
 const PHOTO_WEIGHT = 500;
-
-/** Omits the closing brace, so that a streamed property can follow. */
-function toUnclosedJson(object) {
-  return JSON.stringify(object).slice(0, -1);
-}
 
 async function getHeader(transaction, settings) {
   const anniversaries = await listAnniversaries(transaction);
@@ -38,30 +36,6 @@ async function writeRecords(transaction, writeText, advanceProgress) {
     advanceProgress(records.length);
     records = await listRecordsAfter(transaction, records.at(-1).id);
   }
-}
-
-/** Returns null for a missing file, and for a damaged one that import would reject. */
-async function readPhoto(files, filePath) {
-  if (!(await files.hasFile(filePath))) return null;
-  const bytes = await readStoredFile(files, filePath);
-  return hasJpegSignature(bytes) ? bytes : null;
-}
-
-/** Returns the number of photos written. */
-async function writePhotos(files, photos, writeText, advanceProgress) {
-  let writtenCount = 0;
-  for (const { filePath, ...fields } of photos) {
-    const bytes = await readPhoto(files, filePath);
-    if (bytes !== null) {
-      const separator = writtenCount === 0 ? "\n" : ",\n";
-      await writeText(`${separator}${toUnclosedJson(fields)},"data":"`);
-      for (const text of encodePhotoData(bytes)) await writeText(text);
-      await writeText('"}');
-      writtenCount += 1;
-    }
-    advanceProgress(PHOTO_WEIGHT);
-  }
-  return writtenCount;
 }
 
 /** Streams the backup's JSON to writeText(text). */
@@ -93,11 +67,8 @@ export async function writeBackup(
   );
 
   await writeText('],\n"photos":[');
-  const photoCount = await writePhotos(
-    files,
-    photos,
-    writeText,
-    advanceProgress,
+  const photoCount = await writePhotos(files, photos, writeText, () =>
+    advanceProgress(PHOTO_WEIGHT),
   );
   await writeText("]}\n");
   return { recordCount, missingPhotoCount: photos.length - photoCount };

@@ -2,9 +2,11 @@
  * ImageEncoder: encodeJpeg(uri, { maxSide, quality }) resolves to
  * { uri, width, height } of a temporary JPEG that is upright, free of metadata,
  * at most `maxSide` pixels on its long side and never enlarged. `quality` is
- * between 0 and 1. It rejects when the file at `uri` cannot be decoded.
+ * between 0 and 1. It rejects with UnreadableImageError when the file at `uri`
+ * cannot be decoded.
  */
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { UnreadableImageError } from "@/utils/photos";
 
 function getScaledSize({ width, height }, scale) {
   return {
@@ -32,7 +34,8 @@ export const imageEncoder = {
       });
       return { uri: output.uri, width: output.width, height: output.height };
     } catch (cause) {
-      throw new Error(`Cannot encode the image at uri ${uri}`, { cause });
+      const ErrorType = original ? Error : UnreadableImageError;
+      throw new ErrorType(`Cannot encode the image at uri ${uri}`, { cause });
     } finally {
       // A decoded photo holds tens of megabytes until it is released.
       resized?.release();

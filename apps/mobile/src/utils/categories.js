@@ -1,3 +1,5 @@
+import { TIMES_OF_DAY } from "./model";
+
 const DELETED_CATEGORY_EMOJI = "💌";
 
 // In display order.
@@ -8,10 +10,14 @@ export function getCategoryLabel(category, t) {
 }
 
 export function getCategoryTags({ budget, setting, times }, t) {
+  const timeTags =
+    times.length === TIMES_OF_DAY.length
+      ? [t("time.any")]
+      : times.map((time) => t(`time.${time}`));
   return [
-    t(`budget.${budget}`),
-    t(`setting.${setting}`),
-    ...times.map((time) => t(`time.${time}`)),
+    t(`budgetTags.${budget}`),
+    setting === "either" ? t("setting.eitherTag") : t(`setting.${setting}`),
+    ...timeTags,
   ];
 }
 
@@ -39,4 +45,8 @@ export function getRecordCategory(record, labeledCategories) {
       emoji: DELETED_CATEGORY_EMOJI,
     }
   );
+}
+
+export function toCategoryOption({ id, label, emoji }) {
+  return { value: id, label, emoji };
 }

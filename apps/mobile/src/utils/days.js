@@ -55,3 +55,10 @@ export function getWeekIndex(day) {
   const monday = toDay(startOfISOWeek(parseISO(day)));
   return countDaysBetween("2001-01-01", monday) / 7;
 }
+
+export function getCountdownText(daysLeft, t) {
+  if (daysLeft < 0) return t("countdown.past");
+  if (daysLeft === 0) return t("countdown.today");
+  if (daysLeft === 1) return t("countdown.tomorrow");
+  return t("countdown.inDays", { count: daysLeft });
+}

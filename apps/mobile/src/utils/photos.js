@@ -9,3 +9,12 @@ export function getPhotoPath(fileId) {
 export function getThumbnailPath(photoPath) {
   return photoPath.replace(PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY);
 }
+
+export function excludePhotos(photos, excludedPhotos) {
+  return photos.filter(
+    (photo) => !excludedPhotos.some(({ id }) => id === photo.id),
+  );
+}
+
+/** The source cannot be decoded, as opposed to a failure to write the result. */
+export class UnreadableImageError extends Error {}

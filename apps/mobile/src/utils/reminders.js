@@ -19,7 +19,7 @@ function getEarliestReminderDay(now) {
 }
 
 /** Returns the day of the anniversary's next reminder, or null if none is left. */
-function getNextReminderDay(anniversary, now) {
+export function getNextReminderDay(anniversary, now) {
   const lead = anniversary.reminderDaysBefore;
   const occurrence = getNextOccurrence(
     anniversary,
@@ -44,6 +44,12 @@ export function previewReminder(anniversary, now) {
   const isLeadTooLong = !fittingLeads.includes(anniversary.reminderDaysBefore);
   const fittingLead = isLeadTooLong ? (fittingLeads.at(-1) ?? null) : null;
   return { reminderDay, isLeadTooLong, fittingLead };
+}
+
+export function getLeadText(lead, t) {
+  return lead === 0
+    ? t("reminders.onTheDay")
+    : t("reminders.daysBefore", { count: lead });
 }
 
 function getAnniversaryTitle({ title, reminderDaysBefore }, t) {

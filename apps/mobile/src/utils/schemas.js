@@ -6,6 +6,7 @@ import {
   BUDGETS,
   CATEGORY_SETTINGS,
   MAX_LENGTHS,
+  MAX_PHOTO_COUNT,
   RATINGS,
   RECORD_STATUSES,
   REMINDER_LEADS,
@@ -83,6 +84,10 @@ export const recordSchema = yup.object({
   placeName: createTextSchema(MAX_LENGTHS.placeName).nullable(),
   note: createTextSchema(MAX_LENGTHS.note),
   rating: yup.number().oneOf(RATINGS).nullable(),
+});
+
+export const recordFormSchema = recordSchema.shape({
+  photos: yup.array().max(MAX_PHOTO_COUNT, { key: "photos.limitReached" }),
 });
 
 export const anniversarySchema = yup.object({

@@ -1,6 +1,8 @@
 import { isExtendedPictographic } from "unicode-segmenter/emoji";
-import { countGraphemes } from "unicode-segmenter/grapheme";
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 
+// Each term adds an SQL condition, and SQLite limits expression depth.
+const MAX_SEARCH_TERMS = 20;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 // Letters that Unicode normalization does not decompose.
@@ -35,6 +37,13 @@ export function isSingleEmoji(text) {
   );
 }
 
+/** Returns the character that was typed into a field holding `previousValue`. */
+export function getTypedCharacter(text, previousValue) {
+  const characters = [...splitGraphemes(text.trim())];
+  const newCharacters = characters.filter((value) => value !== previousValue);
+  return newCharacters.at(-1) ?? characters[0] ?? "";
+}
+
 /** Removes case, accents and width variants. Hangul and kana stay composed. */
 export function foldText(text) {
   return text
@@ -46,7 +55,10 @@ export function foldText(text) {
 }
 
 export function splitSearchTerms(query) {
-  return foldText(query).split(/\s+/).filter(Boolean);
+  return foldText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .slice(0, MAX_SEARCH_TERMS);
 }
 
 /** Returns the key that groups the spellings of one place. */

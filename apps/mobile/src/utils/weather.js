@@ -1,3 +1,5 @@
+export const WEATHER_PROVIDER_URL = "https://open-meteo.com/";
+
 const MINUTE_MS = 60_000;
 const FRESH_MAX_AGE_MS = 60 * MINUTE_MS;
 const FALLBACK_MAX_AGE_MS = 6 * 60 * MINUTE_MS;

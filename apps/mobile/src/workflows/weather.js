@@ -7,23 +7,18 @@ import {
   getWeatherCondition,
   isSameLocation,
   isWeatherFresh,
-  isWeatherUsable,
 } from "@/utils/weather";
 
 /** `city` null clears the city. The weather filter follows it. */
 export async function changeCity({ database, settingsStore }, city) {
-  const { filters } = settingsStore.getState();
-  await database.runTransaction(clearCachedWeather);
+  const { filters, city: previousCity } = settingsStore.getState();
+  if (!isSameLocation(city, previousCity)) {
+    await database.runTransaction(clearCachedWeather);
+  }
   await settingsStore.update({
     city,
     filters: { ...filters, weatherAware: city !== null },
   });
-}
-
-/** Returns the cached weather of `city` if it is at most 6 hours old, or null. */
-export async function getUsableWeather({ database }, city) {
-  const weather = await getCachedWeather(database, city);
-  return weather && isWeatherUsable(weather, new Date()) ? weather : null;
 }
 
 /** Updates the cache unless it is fresh. Rejects when the source fails. */

@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+import { radii, spacing } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { EmojiDisc } from "./EmojiDisc";
+
+/** `children` are the actions. */
+export function EmptyState({ emoji, title, message, children }) {
+  return (
+    <Card style={styles.card}>
+      {emoji ? (
+        <EmojiDisc emoji={emoji} size={76} style={styles.picture} />
+      ) : null}
+      <AppText variant="title" role="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText tone="muted" isCentered>
+        {message}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginVertical: "auto",
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+  },
+  picture: { alignSelf: "center" },
+});

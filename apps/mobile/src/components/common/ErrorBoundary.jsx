@@ -1,0 +1,20 @@
+import { Component } from "react";
+import { Page } from "./Page";
+import { ErrorState } from "./QueryContent";
+
+export class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Page hasBackButton={this.props.hasBackButton}>
+        <ErrorState onRetry={() => this.setState({ hasError: false })} />
+      </Page>
+    );
+  }
+}

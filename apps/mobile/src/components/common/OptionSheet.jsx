@@ -1,0 +1,61 @@
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useState } from "react";
+import { Keyboard, View } from "react-native";
+import { useTheme } from "@/hooks/useTheme";
+import { Row } from "./Row";
+import { Sheet } from "./Sheet";
+
+export function RadioRow({ isSelected, ...rowProps }) {
+  const { colors } = useTheme();
+  const Icon = isSelected ? CircleCheck : Circle;
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      trailing={
+        <Icon size={22} color={isSelected ? colors.accent : colors.outline} />
+      }
+      {...rowProps}
+    />
+  );
+}
+
+/**
+ * `options` holds { value, label, detail?, emoji? }.
+ * children(openSheet, selectedOption) renders the control that opens the sheet.
+ */
+export function OptionSheet({ title, options, value, onChange, children }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === value);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function selectOption(option) {
+    setIsOpen(false);
+    onChange(option.value);
+  }
+
+  return (
+    <>
+      {children(openSheet, selectedOption)}
+      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <View role="radiogroup" aria-label={title}>
+          {options.map((option) => (
+            <RadioRow
+              key={String(option.value)}
+              emoji={option.emoji}
+              label={option.label}
+              detail={option.detail}
+              isSelected={option === selectedOption}
+              onPress={() => selectOption(option)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from "react";
+
+/**
+ * Returns a component that renders loadModule()[exportName] once it has loaded.
+ * React.lazy would hold its Suspense fallback for at least 300 ms.
+ */
+export function createLazyComponent(loadModule, exportName = "default") {
+  let loadedState = {};
+
+  async function preload() {
+    loadedState = { Component: (await loadModule())[exportName] };
+    return loadedState;
+  }
+
+  function LazyComponent(props) {
+    const [{ Component, error }, setState] = useState(loadedState);
+    useEffect(() => {
+      if (Component) return;
+      preload().then(setState, (loadError) => setState({ error: loadError }));
+    }, [Component]);
+
+    if (error) throw error;
+    return Component ? <Component {...props} /> : null;
+  }
+
+  LazyComponent.preload = preload;
+  return LazyComponent;
+}

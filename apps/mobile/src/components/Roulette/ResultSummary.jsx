@@ -1,0 +1,58 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/common/AppText";
+import { RatingStars } from "@/components/common/Rating";
+import { Tag } from "@/components/common/Tag";
+import { useText } from "@/hooks/useText";
+import { centeredContent, spacing } from "@/theme/tokens";
+import { getCategoryTags } from "@/utils/categories";
+
+const MAX_HERO_NAME_LENGTH = 12;
+
+/** `lastRecord` is null for a category never done, undefined while unknown. */
+export function ResultSummary({ category, lastRecord, announcement }) {
+  const { t, formatDay } = useText();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <View style={styles.summary}>
+      <AppText
+        testID="result-name"
+        role="heading"
+        variant={
+          category.label.length > MAX_HERO_NAME_LENGTH ? "title" : "hero"
+        }
+        isCentered
+      >
+        {category.label}
+      </AppText>
+      <View style={styles.row}>
+        {getCategoryTags(category, t).map((tag, index) => (
+          <Tag key={index} label={tag} />
+        ))}
+      </View>
+      {lastRecord !== undefined && (
+        <View style={styles.row}>
+          <AppText variant="small" tone="muted" isCentered>
+            {lastRecord
+              ? t("result.lastTime", {
+                  date: formatDay(lastRecord.date, "medium"),
+                })
+              : t("result.firstTime")}
+          </AppText>
+          {lastRecord?.rating ? (
+            <RatingStars rating={lastRecord.rating} size={14} />
+          ) : null}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  row: { ...centeredContent, flexDirection: "row", flexWrap: "wrap", gap: 6 },
+});

@@ -1,0 +1,6 @@
+import { listAnniversaries } from "@/db/anniversaries";
+import { useDatabaseQuery } from "./useDatabaseQuery";
+
+export function useAnniversaries() {
+  return useDatabaseQuery(["anniversaries"], listAnniversaries);
+}

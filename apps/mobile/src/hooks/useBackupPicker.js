@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { runWithSystemUi } from "@/store/systemUiStore";
+import { useAction } from "./useAction";
+
+/** Returns pickBackup(), which opens the import screen with the chosen file. */
+export function useBackupPicker() {
+  const navigation = useNavigation();
+  const { run } = useAction({
+    perform: ({ documentPicker }) =>
+      runWithSystemUi(() => documentPicker.pickDocument()),
+    errorKey: "errors.pickerFailed",
+    onSuccess(file) {
+      // pickedAt distinguishes two picks of the same uri.
+      if (file)
+        navigation.navigate("import", { uri: file.uri, pickedAt: Date.now() });
+    },
+  });
+  return () => run();
+}

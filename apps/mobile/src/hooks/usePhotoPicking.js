@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from "react";
+import { runWithSystemUi } from "@/store/systemUiStore";
+import { MAX_PHOTO_COUNT } from "@/utils/model";
+import { UnreadableImageError } from "@/utils/photos";
+import { storePhoto } from "@/workflows/photos";
+import { useAction } from "./useAction";
+
+/**
+ * Adds picked photos to the form's `photos`. `problem` is null, "denied",
+ * "unreadable" or "storage"; `progress` is null or { current, total }.
+ */
+export function usePhotoPicking({ form, persistDraft, wasInterrupted }) {
+  const [progress, setProgress] = useState(null);
+  const [problem, setProblem] = useState(null);
+  const isMountedRef = useRef(true);
+
+  async function addPhotos(services, uris) {
+    for (const [index, uri] of uris.entries()) {
+      if (!isMountedRef.current) return;
+      setProgress({ current: index + 1, total: uris.length });
+      try {
+        const photo = await storePhoto(services, uri);
+        form.setValue("photos", [...form.getValues("photos"), photo], {
+          shouldDirty: true,
+        });
+      } catch (error) {
+        setProblem(
+          error instanceof UnreadableImageError ? "unreadable" : "storage",
+        );
+      }
+    }
+    setProgress(null);
+  }
+
+  async function pickUris({ photoPicker }, source) {
+    const limit = MAX_PHOTO_COUNT - form.getValues("photos").length;
+    // Android may kill the app while the picker is open.
+    await persistDraft({ isPickingPhotos: true });
+    try {
+      if (source === "pending") {
+        return (await photoPicker.getPendingUris()).slice(0, limit);
+      }
+      const { isDenied, uris } = await runWithSystemUi(() =>
+        photoPicker.pickPhotos({ source, limit }),
+      );
+      if (isDenied) setProblem("denied");
+      return uris;
+    } finally {
+      if (isMountedRef.current) await persistDraft({ isPickingPhotos: false });
+    }
+  }
+
+  const { run: pickPhotos } = useAction({
+    async perform(services, source) {
+      setProblem(null);
+      await addPhotos(services, await pickUris(services, source));
+    },
+    errorKey: "errors.pickerFailed",
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    if (wasInterrupted) pickPhotos("pending");
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, [pickPhotos, wasInterrupted]);
+
+  return { pickPhotos, progress, problem };
+}

@@ -1,0 +1,16 @@
+import { setAppVisibility } from "./actions.mjs";
+
+/** A Wednesday at 18:00 in Berlin, the time zone of the tests. */
+export const DEFAULT_INSTANT = "2027-03-10T18:00:00+01:00";
+
+/** Starts a running clock at `isoInstant`. Call it before the first navigation. */
+export function installClock(page, isoInstant = DEFAULT_INSTANT) {
+  return page.clock.install({ time: new Date(isoInstant) });
+}
+
+/** Sends the app to the background and brings it back at `isoInstant`. */
+export async function returnToForeground(page, isoInstant) {
+  await setAppVisibility(page, "hidden");
+  await page.clock.setSystemTime(new Date(isoInstant));
+  await setAppVisibility(page, "visible");
+}

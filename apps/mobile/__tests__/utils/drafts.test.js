@@ -1,0 +1,73 @@
+import * as fc from "fast-check";
+import { applyDraftValues, getDraftValues } from "@/utils/drafts";
+
+const [FIRST, SECOND, PICKED, MERGED] = [
+  "first",
+  "second",
+  "picked",
+  "merged",
+].map((id) => ({ id, filePath: `photos/${id}.jpg` }));
+
+const SAVED_VALUES = {
+  status: "planned",
+  note: "Saved note",
+  rating: 4,
+  photos: [FIRST, SECOND],
+};
+
+/** Restores a draft of `edits` on a record that has received `laterChanges`. */
+function restoreDraft(edits, laterChanges) {
+  const draftValues = getDraftValues(SAVED_VALUES, {
+    ...SAVED_VALUES,
+    ...edits,
+  });
+  return applyDraftValues(
+    { ...SAVED_VALUES, ...laterChanges },
+    JSON.parse(JSON.stringify(draftValues)),
+  );
+}
+
+test("an unedited form has no draft values", () => {
+  expect(getDraftValues(SAVED_VALUES, structuredClone(SAVED_VALUES))).toEqual(
+    {},
+  );
+});
+
+test("a draft restores any edit of an unchanged record", () => {
+  const editsArbitrary = fc.record(
+    {
+      status: fc.constantFrom("planned", "done", "skipped"),
+      note: fc.string({ unit: "grapheme" }),
+      rating: fc.constantFrom(null, 1, 4),
+      photos: fc.shuffledSubarray([FIRST, SECOND, PICKED]),
+    },
+    { requiredKeys: [] },
+  );
+  fc.assert(
+    fc.property(editsArbitrary, (edits) => {
+      expect(restoreDraft(edits, {})).toEqual({ ...SAVED_VALUES, ...edits });
+    }),
+  );
+});
+
+test("a later change to an unedited field is kept", () => {
+  expect(restoreDraft({ note: "Typed" }, { status: "done" })).toMatchObject({
+    note: "Typed",
+    status: "done",
+  });
+});
+
+test("the draft overrides a later change to the same field", () => {
+  expect(restoreDraft({ note: "" }, { note: "Merged note" }).note).toBe("");
+});
+
+test.each([
+  ["no photo edit", [FIRST, SECOND]],
+  ["an added photo", [FIRST, SECOND, PICKED]],
+  ["a removed photo", [SECOND]],
+  ["all photos removed", []],
+  ["a new cover", [SECOND, FIRST]],
+])("a later photo is appended to a draft with %s", (_, photos) => {
+  const values = restoreDraft({ photos }, { photos: [FIRST, SECOND, MERGED] });
+  expect(values.photos).toEqual([...photos, MERGED]);
+});

@@ -4,7 +4,7 @@ import { Page } from "@/components/common/Page";
 import { FilterChips } from "@/components/Roulette/FilterChips";
 import { Headline } from "@/components/Roulette/Headline";
 import { NoCandidates } from "@/components/Roulette/NoCandidates";
-import { ResultCard } from "@/components/Roulette/ResultCard";
+import { ResultDialog } from "@/components/Roulette/ResultDialog";
 import { WeatherLine } from "@/components/Roulette/WeatherLine";
 import { WheelArea } from "@/components/Roulette/WheelArea";
 import { useCandidates } from "@/hooks/useCandidates";
@@ -52,7 +52,7 @@ export default function RouletteScreen() {
       )}
       <FilterChips />
       {spin && (
-        <ResultCard
+        <ResultDialog
           key={spin.randomValue}
           spin={spin}
           onSpinAgain={startSpin}

@@ -32,10 +32,10 @@ function UpcomingDate({ record }) {
           navigation.navigate("recordDetail", { recordId: record.id })
         }
       >
-        <Tag label={countdown} />
         <AppText variant="label" numberOfLines={1} style={styles.name}>
           {emoji} {label}
         </AppText>
+        <Tag label={countdown} />
         <ChevronRight size={18} color={colors.muted} />
       </Touchable>
     </Card>

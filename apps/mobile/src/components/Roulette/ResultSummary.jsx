@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { RatingStars } from "@/components/common/Rating";
 import { Tag } from "@/components/common/Tag";
@@ -10,12 +9,8 @@ import { getCategoryTags } from "@/utils/categories";
 const MAX_HERO_NAME_LENGTH = 12;
 
 /** `lastRecord` is null for a category never done, undefined while unknown. */
-export function ResultSummary({ category, lastRecord, announcement }) {
+export function ResultSummary({ category, lastRecord }) {
   const { t, formatDay } = useText();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
 
   return (
     <View style={styles.summary}>

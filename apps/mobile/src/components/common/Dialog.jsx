@@ -5,7 +5,7 @@ import { centeredContent, radii, spacing } from "@/theme/tokens";
 import { AppModal } from "./AppModal";
 import { Scrim } from "./Scrim";
 
-export function Dialog({ isOpen, label, isNarrow = false, onClose, children }) {
+export function Dialog({ isOpen, label, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top, marginBottom: insets.bottom };
@@ -14,10 +14,7 @@ export function Dialog({ isOpen, label, isNarrow = false, onClose, children }) {
     <AppModal isOpen={isOpen} label={label} onClose={onClose}>
       <View style={styles.screen}>
         <Scrim onPress={onClose} />
-        <View
-          style={[styles.dialog, isNarrow && styles.narrow, margins]}
-          onAccessibilityEscape={onClose}
-        >
+        <View style={[styles.dialog, margins]} onAccessibilityEscape={onClose}>
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
@@ -41,6 +38,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderRadius: radii.sheet,
   },
-  narrow: { width: "90%", maxWidth: 360 },
+
   content: { gap: spacing.md, padding: 20 },
 }));

@@ -57,15 +57,18 @@ describe("runTransaction", () => {
     expect(await readCounter(database)).toBe(2);
   });
 
-  test("hides an uncommitted write from a concurrent read", async () => {
+  test.each([
+    ["getFirst", { value: 0 }],
+    ["getAll", [{ value: 0 }]],
+  ])("hides an uncommitted write from %s", async (method, expectedResult) => {
     let concurrentRead;
     const write = database.runTransaction(async (transaction) => {
       await incrementCounter(transaction);
-      concurrentRead = readCounter(database);
+      concurrentRead = database[method]("SELECT value FROM counters");
       await incrementAndFail(transaction);
     });
     await expect(write).rejects.toThrow("Task failed");
-    expect(await concurrentRead).toBe(0);
+    expect(await concurrentRead).toEqual(expectedResult);
   });
 
   test("keeps the original error when SQLite has already rolled back", async () => {

@@ -146,6 +146,18 @@ describe("with every kind of reminder armed", () => {
     );
   });
 
+  test.each([
+    [{ weeklyTime: "07:15" }, { time: "07:15" }],
+    [{ weeklyWeekday: 7 }, { weekday: 7 }],
+  ])(
+    "the change %j replaces the weekly reminder",
+    async (changes, expected) => {
+      await services.settingsStore.update(changes);
+      const pending = await runSync();
+      expect(pending.filter(({ at }) => !at)).toMatchObject([expected]);
+    },
+  );
+
   test("a language change translates every title", async () => {
     expect(await runSync("ko")).toMatchObject(
       initialPending.map(() => ({ title: expect.stringMatching(/[가-힣]/) })),

@@ -36,6 +36,7 @@ describe("foldText", () => {
     ["Ёлка", "елка"],
     ["ＴＯＫＹＯ", "tokyo"],
     ["서울", "서울"],
+    ["\u2764\ufe0f", "\u2764"],
     ["ガーデン", "ガーデン"],
   ])("folds %s to %s", (text, expectedText) => {
     expect(foldText(text)).toBe(expectedText);

@@ -32,6 +32,16 @@ function listSelectableCategories(categories, record) {
   return categories.includes(category) ? categories : [category, ...categories];
 }
 
+function restoreDraft(savedValues, draft, categories) {
+  const values = applyDraftValues(savedValues, draft.values);
+  const wasCategoryDeleted = !categories.some(
+    ({ id }) => id === values.categoryId,
+  );
+  return wasCategoryDeleted
+    ? { ...values, categoryId: savedValues.categoryId }
+    : values;
+}
+
 /** `stored` is the result of loadRecord(); `initialValues` prefills a new record. */
 export function useRecordForm(stored, initialValues) {
   const { record, draft } = stored;
@@ -48,7 +58,9 @@ export function useRecordForm(stored, initialValues) {
   });
   const editor = useEditorForm({
     schema: recordFormSchema,
-    defaultValues: applyDraftValues(savedValues, draft?.values ?? {}),
+    defaultValues: draft
+      ? restoreDraft(savedValues, draft, categories)
+      : savedValues,
     hasRestoredChanges: draft !== null,
     invalidates: ["records"],
     onDiscard: () => discard.run(recordId),

@@ -3,7 +3,7 @@ import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 
 // Each term adds an SQL condition, and SQLite limits expression depth.
 const MAX_SEARCH_TERMS = 20;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const COMBINING_MARKS = /[\u0300-\u036f\ufe0f]/g;
 
 // Letters that Unicode normalization does not decompose.
 const LETTER_REPLACEMENTS = {

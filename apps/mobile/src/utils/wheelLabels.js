@@ -5,14 +5,20 @@ const RIM_GAP = 3;
 const NAME_GAP = 3;
 const NAME_FONT_SIZES = [16, 14, 12, 11, 10, 9];
 // Estimated glyph widths, relative to the font size.
-const NARROW_GLYPH_WIDTH = 0.56;
+const NARROW_GLYPH_WIDTH = 0.58;
+const UPPERCASE_GLYPH_WIDTH = 0.75;
 const FIRST_WIDE_CODE_POINT = 0x2600;
+
+function estimateGlyphWidth(character) {
+  if (character.codePointAt(0) >= FIRST_WIDE_CODE_POINT) return 1;
+  const isUppercase = character !== character.toLowerCase();
+  return isUppercase ? UPPERCASE_GLYPH_WIDTH : NARROW_GLYPH_WIDTH;
+}
 
 function estimateTextWidth(text, fontSize) {
   let width = 0;
   for (const character of text) {
-    const isWide = character.codePointAt(0) >= FIRST_WIDE_CODE_POINT;
-    width += fontSize * (isWide ? 1 : NARROW_GLYPH_WIDTH);
+    width += fontSize * estimateGlyphWidth(character);
   }
   return width;
 }

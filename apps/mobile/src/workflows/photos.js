@@ -43,7 +43,9 @@ export async function storePhoto(services, pickedUri) {
     return { id, filePath, ...size };
   } finally {
     // The picker's copy still holds the location metadata.
-    await services.files.deleteTemporaryFile(pickedUri);
+    await services.files
+      .deleteTemporaryFile(pickedUri)
+      .catch((error) => console.warn("deleteTemporaryFile failed", error));
   }
 }
 

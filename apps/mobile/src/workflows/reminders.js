@@ -5,6 +5,9 @@ import { createTaskQueue } from "@/utils/taskQueue";
 
 // Android delivers an inexact alarm up to an hour late.
 const DELIVERY_WINDOW_MS = 60 * 60_000;
+// After eastward travel, a pending reminder is later than the new 09:00.
+// Under 23 hours, so that an edit by one day still cancels it.
+const MAX_ZONE_SHIFT_MS = 22 * 60 * 60_000;
 
 // Overlapping syncs would each schedule the same missing reminder.
 const enqueueSync = createTaskQueue();
@@ -15,7 +18,7 @@ function getSignature({ title, at, weekday, time }) {
 
 function planReminders(input, now) {
   const { settings, t } = input;
-  const windowStart = new Date(now.getTime() - DELIVERY_WINDOW_MS);
+  const windowStart = new Date(now.getTime() - MAX_ZONE_SHIFT_MS);
   const due = planDatedReminders(input, windowStart).filter(
     (reminder) => reminder.at <= now,
   );
@@ -30,6 +33,21 @@ function planReminders(input, now) {
   return { due, upcoming };
 }
 
+function isAwaitingDelivery(pending, dueReminder) {
+  const pendingMs = Date.parse(pending.at);
+  const shiftMs = pendingMs - dueReminder.at;
+  return (
+    pending.title === dueReminder.title &&
+    pendingMs > Date.now() - DELIVERY_WINDOW_MS &&
+    shiftMs >= 0 &&
+    shiftMs <= MAX_ZONE_SHIFT_MS
+  );
+}
+
+function hasSameSignature(pending, reminder) {
+  return getSignature(pending) === getSignature(reminder);
+}
+
 function scheduleReminder(scheduler, { title, at, weekday, time }) {
   return at
     ? scheduler.schedule(at, title)
@@ -39,18 +57,15 @@ function scheduleReminder(scheduler, { title, at, weekday, time }) {
 /** Returns `upcoming` with ids. A `due` reminder is kept but never scheduled. */
 async function applyPlan(scheduler, { due, upcoming }) {
   const unmatched = [...(await scheduler.listPending())];
-  function takeMatchingId(reminder) {
-    const signature = getSignature(reminder);
-    const index = unmatched.findIndex(
-      (pending) => getSignature(pending) === signature,
-    );
+  function takeMatchingId(reminder, isMatch) {
+    const index = unmatched.findIndex((pending) => isMatch(pending, reminder));
     return index === -1 ? null : unmatched.splice(index, 1)[0].id;
   }
 
-  due.forEach(takeMatchingId);
+  for (const reminder of due) takeMatchingId(reminder, isAwaitingDelivery);
   const reminders = upcoming.map((reminder) => ({
     ...reminder,
-    id: takeMatchingId(reminder),
+    id: takeMatchingId(reminder, hasSameSignature),
   }));
 
   // Cancel first, to stay below the iOS limit of pending notifications.

@@ -24,6 +24,13 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // Metro bundles these sources. The CommonJS build lacks their worklets.
+      "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     resolver: "react-native-worklets/jest/resolver.js",
     transform: {
       "\\.mjs$": "babel-jest",

@@ -1,4 +1,5 @@
 import { getControl, pressRow } from "./actions.mjs";
+import { fastForwardUntilVisible } from "./clock.mjs";
 import { expect } from "./fixtures.mjs";
 
 const MAX_SPIN_DURATION_MS = 4000;
@@ -27,15 +28,7 @@ export async function selectFilter(page, filterLabel, optionLabel) {
 export async function finishSpin(page) {
   const resultName = page.getByTestId("result-name");
   // The animation starts a frame after the tap, so one jump can come too early.
-  await expect
-    .poll(
-      async () => {
-        await page.clock.fastForward(MAX_SPIN_DURATION_MS);
-        return resultName.isVisible();
-      },
-      { intervals: [20] },
-    )
-    .toBe(true);
+  await fastForwardUntilVisible(resultName, MAX_SPIN_DURATION_MS);
   return resultName.textContent();
 }
 

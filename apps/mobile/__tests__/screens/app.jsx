@@ -2,7 +2,7 @@
 import "./nativeViews";
 import "./device";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 
 const CLOCK_STEP_COUNT = 10;
 const MAX_SPIN_DURATION_MS = 4000;
@@ -35,7 +35,7 @@ function findTextOutsideText(element) {
 }
 
 /** Advances the fake clock in steps, because each render may start new timers. */
-async function advanceClock(durationMs = 500) {
+export async function advanceClock(durationMs = 500) {
   for (let step = 0; step < CLOCK_STEP_COUNT; step += 1) {
     await act(() =>
       jest.advanceTimersByTimeAsync(durationMs / CLOCK_STEP_COUNT),
@@ -76,6 +76,12 @@ export async function enterText(label, text) {
 
 export async function pressHardwareBack() {
   act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+  await advanceClock();
+}
+
+export async function setAppState(state) {
+  const subscriptions = [...AppState.addEventListener.mock.calls];
+  act(() => subscriptions.forEach(([, listener]) => listener(state)));
   await advanceClock();
 }
 

@@ -14,7 +14,9 @@ const services = createDeviceServices();
 test("openDatabase opens twospin.db", async () => {
   await services.openDatabase();
 
-  expect(openDatabaseAsync).toHaveBeenLastCalledWith("twospin.db");
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith("twospin.db", {
+    useNewConnection: true,
+  });
 });
 
 test("openDatabase can be retried after a failure", async () => {

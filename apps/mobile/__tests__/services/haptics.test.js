@@ -1,10 +1,16 @@
+import { Platform } from "react-native";
 import { native } from "./nativeModules";
 import { haptics } from "@/services/haptics";
 
-test("playTick plays the selection feedback", () => {
+const TICK_METHOD = Platform.select({
+  android: "performHapticsAsync",
+  ios: "selectionAsync",
+});
+
+test("playTick plays the platform's tick", () => {
   haptics.playTick();
 
-  expect(native.haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  expect(native.haptics[TICK_METHOD]).toHaveBeenCalledTimes(1);
 });
 
 test("playSuccess plays the success feedback", () => {
@@ -14,7 +20,7 @@ test("playSuccess plays the success feedback", () => {
 });
 
 test.each([
-  ["playTick", "selectionAsync"],
+  ["playTick", TICK_METHOD],
   ["playSuccess", "notificationAsync"],
 ])("%s logs a failure instead of rejecting", async (method, nativeMethod) => {
   const error = new Error(`${nativeMethod} failed`);

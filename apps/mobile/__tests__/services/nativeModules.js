@@ -32,6 +32,7 @@ export const native = {
   documentPicker: registerModule("ExpoDocumentPicker", ["getDocumentAsync"]),
   haptics: registerModule("ExpoHaptics", [
     "notificationAsync",
+    "performHapticsAsync",
     "selectionAsync",
   ]),
   image: registerModule("ExpoImage", ["clearDiskCache", "clearMemoryCache"]),

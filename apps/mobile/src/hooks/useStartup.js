@@ -34,6 +34,8 @@ function getStartupQuery(deviceServices) {
     queryKey: ["startup"],
     queryFn: ({ client }) => startServices(deviceServices, client),
     structuralSharing: false,
+    // Android unmounts the root with its activity while the process lives on.
+    gcTime: Infinity,
   };
 }
 

@@ -1,9 +1,12 @@
 /** Haptics: playTick() and playSuccess() return nothing and never reject. */
 import {
+  AndroidHaptics,
   NotificationFeedbackType,
   notificationAsync,
+  performAndroidHapticsAsync,
   selectionAsync,
 } from "expo-haptics";
+import { Platform } from "react-native";
 
 function logFailure(error) {
   console.warn("Haptic feedback failed", error);
@@ -11,7 +14,12 @@ function logFailure(error) {
 
 export const haptics = {
   playTick() {
-    selectionAsync().catch(logFailure);
+    // Android's selection feedback lasts 50 ms, so fast ticks would merge.
+    const tick =
+      Platform.OS === "android"
+        ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
+        : selectionAsync();
+    tick.catch(logFailure);
   },
 
   playSuccess() {

@@ -5,5 +5,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 export async function openDatabase() {
-  return openDatabaseAsync("twospin.db");
+  // Android closes a shared connection when any of its handles is collected.
+  return openDatabaseAsync("twospin.db", { useNewConnection: true });
 }

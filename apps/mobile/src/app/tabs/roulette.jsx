@@ -50,7 +50,7 @@ export default function RouletteScreen() {
           {t("weather.outdoorExcluded")}
         </AppText>
       )}
-      <FilterChips />
+      <FilterChips isSpinning={isSpinning} />
       {spin && (
         <ResultDialog
           key={spin.randomValue}

@@ -16,7 +16,11 @@ export function SwipeRow({ itemId, actionLabel, onAction, children }) {
   useEffect(() => {
     if (!isSwiped) return;
     const swipeable = swipeableRef.current;
-    return () => swipeable.reset();
+    return () => {
+      swipeable.reset();
+      // reset() leaves the tap gesture on, which cancels the row's presses.
+      swipeable.close();
+    };
   }, [isSwiped]);
 
   function runAction() {

@@ -32,47 +32,49 @@ export function CoupleHero({ profile }) {
   const daysTogether = useDaysTogether();
 
   return (
-    <Gradient style={styles.hero}>
-      <View style={styles.partners}>
-        <Partner name={profile.nameA} emoji={profile.emojiA} />
-        <View style={styles.heart}>
-          <Heart size={26} color={colors.onAccent} fill={colors.onAccent} />
+    <View style={styles.shadow}>
+      <Gradient style={styles.hero}>
+        <View style={styles.partners}>
+          <Partner name={profile.nameA} emoji={profile.emojiA} />
+          <View style={styles.heart}>
+            <Heart size={26} color={colors.onAccent} fill={colors.onAccent} />
+          </View>
+          <Partner name={profile.nameB} emoji={profile.emojiB} />
         </View>
-        <Partner name={profile.nameB} emoji={profile.emojiB} />
-      </View>
-      <View>
-        <AppText
-          testID="d-day"
-          variant="counter"
-          tone="onAccent"
-          isCentered
-          maxFontSizeMultiplier={1.2}
+        <View>
+          <AppText
+            testID="d-day"
+            variant="counter"
+            tone="onAccent"
+            isCentered
+            maxFontSizeMultiplier={1.2}
+          >
+            {`D+${daysTogether}`}
+          </AppText>
+          <AppText variant="smallLabel" tone="onAccent" isCentered>
+            {t("couple.since", { date: formatDay(profile.firstDate) })}
+          </AppText>
+        </View>
+        <Touchable
+          style={styles.editButton}
+          onPress={() => navigation.navigate("profileEditor")}
         >
-          {`D+${daysTogether}`}
-        </AppText>
-        <AppText variant="smallLabel" tone="onAccent" isCentered>
-          {t("couple.since", { date: formatDay(profile.firstDate) })}
-        </AppText>
-      </View>
-      <Touchable
-        style={styles.editButton}
-        onPress={() => navigation.navigate("profileEditor")}
-      >
-        <AppText variant="smallLabel" tone="onAccent">
-          {t("couple.editProfile")}
-        </AppText>
-      </Touchable>
-    </Gradient>
+          <AppText variant="smallLabel" tone="onAccent">
+            {t("couple.editProfile")}
+          </AppText>
+        </Touchable>
+      </Gradient>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  shadow: { borderRadius: radii.sheet, boxShadow: shadows.raised },
   hero: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 20,
     borderRadius: radii.sheet,
-    boxShadow: shadows.raised,
   },
   partners: { flexDirection: "row" },
   partner: { flex: 1, gap: spacing.xs },

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
 import { useRecordNeedingFeedback } from "@/hooks/useRecords";
@@ -24,7 +24,8 @@ function Tab({ route, icon: Icon, isSelected, hasBadge, navigation }) {
   return (
     <Touchable
       testID={`tab-${route.name}`}
-      role="tab"
+      // iOS has no accessibility trait for the tab role.
+      role={Platform.OS === "ios" ? "button" : "tab"}
       aria-selected={isSelected}
       style={styles.tab}
       onPress={selectTab}

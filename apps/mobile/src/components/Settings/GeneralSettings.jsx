@@ -6,7 +6,7 @@ import { OptionSheet } from "@/components/common/OptionSheet";
 import { Row } from "@/components/common/Row";
 import { RowGroup } from "@/components/common/RowGroup";
 import { ToggleRow } from "@/components/common/Toggle";
-import { useLockSwitch } from "@/hooks/useAppLock";
+import { useLockSwitch } from "@/hooks/useLockSwitch";
 import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import { useText } from "@/hooks/useText";
 import { LANGUAGE_NAMES } from "@/utils/languages";

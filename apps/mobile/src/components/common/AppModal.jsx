@@ -1,13 +1,17 @@
 import { createContext, useContext } from "react";
-import { Modal } from "react-native";
+import { Modal, StyleSheet } from "react-native";
 import { useText } from "@/hooks/useText";
 
 /** True while the lock screen shows. A native modal would draw above it. */
 export const IsCoveredContext = createContext(false);
 
+/** True in the app switcher with the lock on. The iOS blur lies below a modal. */
+export const IsInactiveContext = createContext(false);
+
 export function AppModal({ isOpen, label, onClose, children }) {
   const { language } = useText();
   const isCovered = useContext(IsCoveredContext);
+  const isInactive = useContext(IsInactiveContext);
   if (!isOpen || isCovered) return null;
   return (
     <Modal
@@ -18,8 +22,13 @@ export function AppModal({ isOpen, label, onClose, children }) {
       aria-label={label}
       lang={language}
       onRequestClose={onClose}
+      style={isInactive && styles.hidden}
     >
       {children}
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+});

@@ -12,6 +12,8 @@ export function AppText({
   const toneStyles = useToneStyles();
   return (
     <Text
+      // Unlike View, Text does not map aria-live.
+      accessibilityLiveRegion={textProps["aria-live"]}
       lineBreakStrategyIOS="hangul-word"
       style={[
         styles[variant],

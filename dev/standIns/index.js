@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { openDatabase } from "@/services/openDatabase";
 import { photoPicker } from "@/services/photoPicker";
 import { createBrowserFiles } from "./browserFiles";
 import { createBrowserScheduler } from "./browserScheduler";
@@ -24,6 +25,20 @@ function createPhotoPicker({ isCameraDenied }) {
       isCameraDenied && options.source === "camera"
         ? { isDenied: true, uris: [] }
         : photoPicker.pickPhotos(options),
+  };
+}
+
+// expo-sqlite's web worker never recovers from a failed start, so a retry reloads.
+function createDatabaseOpener() {
+  let hasFailed = false;
+  return async () => {
+    if (hasFailed) location.reload();
+    try {
+      return await openDatabase();
+    } catch (error) {
+      hasFailed = true;
+      throw error;
+    }
   };
 }
 
@@ -60,6 +75,7 @@ export function createStandIns(searchParams) {
     deviceLock: createDeviceLock(searchParams.get("lock")),
     documentPicker: { pickDocument },
     files: createBrowserFiles(),
+    openDatabase: createDatabaseOpener(),
     async openSystemSettings() {
       console.info("A phone opens the app's system settings here.");
     },

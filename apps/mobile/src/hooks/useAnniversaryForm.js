@@ -1,4 +1,5 @@
 import { deleteAnniversary, upsertAnniversaries } from "@/db/anniversaries";
+import { getNextReminderDay } from "@/utils/reminders";
 import { anniversarySchema } from "@/utils/schemas";
 import { useDatabaseAction } from "./useAction";
 import { useAnniversaries } from "./useAnniversaries";
@@ -26,7 +27,7 @@ export function useAnniversaryForm(anniversaryId) {
       await database.runTransaction((transaction) =>
         upsertAnniversaries(transaction, [{ id: createId(), ...values }]),
       );
-      requestPermission();
+      if (getNextReminderDay(values, new Date())) requestPermission();
     },
   });
 

@@ -1,15 +1,15 @@
-import { yupResolver } from "@hookform/resolvers/yup";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
+import { validateForm } from "@/utils/formValidation";
 import { useAction } from "./useAction";
 import { useToday } from "./useClock";
 
 export function useValidatedForm(schema, defaultValues) {
   const today = useToday();
   return useForm({
-    resolver: yupResolver(schema),
+    resolver: (values, context) => validateForm(schema, values, context),
     context: { today },
     mode: "onChange",
     defaultValues,

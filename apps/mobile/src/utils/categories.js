@@ -21,7 +21,7 @@ export function getCategoryTags({ budget, setting, times }, t) {
   ];
 }
 
-function getCategoryGroup(category) {
+export function getCategoryGroup(category) {
   if (category.blacklisted) return "blacklisted";
   if (!category.enabled) return "disabled";
   return category.favorite ? "favorites" : "active";

@@ -14,7 +14,11 @@ export default function CityScreen({ navigation }) {
   return (
     <Page title={t("city.title")} hasBackButton>
       <Card>
-        <CityPicker city={city} onChange={selectCity} />
+        <CityPicker
+          city={city}
+          autoFocus={city === null}
+          onChange={selectCity}
+        />
       </Card>
       <AppText variant="small" tone="muted" isCentered>
         {t("city.hint")}

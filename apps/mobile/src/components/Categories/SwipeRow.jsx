@@ -1,14 +1,23 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { centeredContent, spacing } from "@/theme/tokens";
 
-/** Reveals one action on a swipe to the left. The list recycles it between items. */
-export function SwipeRow({ itemId, actionLabel, onAction, children }) {
+/**
+ * Reveals one action on a swipe to the left. The list recycles it between items.
+ * `isSwipedRef` is true from the start of the drag until the row has closed.
+ */
+export function SwipeRow({
+  itemId,
+  isSwipedRef,
+  actionLabel,
+  onAction,
+  children,
+}) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemId]);
@@ -17,11 +26,17 @@ export function SwipeRow({ itemId, actionLabel, onAction, children }) {
     if (!isSwiped) return;
     const swipeable = swipeableRef.current;
     return () => {
+      isSwipedRef.current = false;
       swipeable.reset();
       // reset() leaves the tap gesture on, which cancels the row's presses.
       swipeable.close();
     };
-  }, [isSwiped]);
+  }, [isSwiped, isSwipedRef]);
+
+  function startSwipe() {
+    isSwipedRef.current = true;
+    setIsSwiped(true);
+  }
 
   function runAction() {
     setIsSwiped(false);
@@ -47,12 +62,10 @@ export function SwipeRow({ itemId, actionLabel, onAction, children }) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={() => setIsSwiped(false)}
     >
       {children}
-      {/* Keeps the end of a swipe from pressing a control of the row. */}
-      {isSwiped && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }

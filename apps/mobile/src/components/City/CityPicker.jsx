@@ -42,7 +42,7 @@ function CityResults({ cities, onSelect }) {
 }
 
 /** Calls onChange with { name, lat, lon }, or with null to clear `city`. */
-export function CityPicker({ city, onChange }) {
+export function CityPicker({ city, autoFocus = false, onChange }) {
   const styles = useStyles();
   const { t, language } = useText();
   const cityIndex = useCityIndex();
@@ -59,6 +59,7 @@ export function CityPicker({ city, onChange }) {
       <SearchInput
         testID="city-search"
         label={t("city.search")}
+        autoFocus={autoFocus}
         value={query}
         onChangeText={setQuery}
       />

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createContext, useContext } from "react";
 import { Modal, StyleSheet } from "react-native";
 import { useText } from "@/hooks/useText";
@@ -12,7 +13,9 @@ export function AppModal({ isOpen, label, onClose, children }) {
   const { language } = useText();
   const isCovered = useContext(IsCoveredContext);
   const isInactive = useContext(IsInactiveContext);
-  if (!isOpen || isCovered) return null;
+  // A screen stays mounted when a notification opens another one.
+  const isFocused = useIsFocused();
+  if (!isOpen || !isFocused || isCovered) return null;
   return (
     <Modal
       transparent

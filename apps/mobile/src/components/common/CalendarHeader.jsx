@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useText } from "@/hooks/useText";
 import { useTheme } from "@/hooks/useTheme";
 import { centeredContent, spacing } from "@/theme/tokens";
-import { getYear, shiftMonth } from "@/utils/days";
+import { getMonth, getYear, shiftMonth } from "@/utils/days";
 import { listPaddedNumbers } from "@/utils/numbers";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -16,13 +16,14 @@ import { Touchable } from "./Touchable";
 const PAST_YEAR_COUNT = 80;
 const FUTURE_YEAR_COUNT = 10;
 
-function MonthSelects({ month, onMonthChange }) {
+function MonthSelects({ month, maxDay, onMonthChange }) {
   const { t, formatMonth } = useText();
   const [year, monthNumber] = month.split("-");
   const currentYear = new Date().getFullYear();
+  const lastYear = maxDay ? getYear(maxDay) : currentYear + FUTURE_YEAR_COUNT;
   const years = listPaddedNumbers(
     Math.min(getYear(month), currentYear - PAST_YEAR_COUNT),
-    Math.max(getYear(month), currentYear + FUTURE_YEAR_COUNT),
+    Math.max(getYear(month), lastYear),
   );
 
   return (
@@ -49,6 +50,7 @@ function MonthSelects({ month, onMonthChange }) {
 export function CalendarHeader({
   month,
   onMonthChange,
+  maxDay,
   startsExpanded = false,
 }) {
   const { t, formatMonth } = useText();
@@ -80,11 +82,16 @@ export function CalendarHeader({
         <IconButton
           icon={ChevronRight}
           label={t("calendar.nextMonth")}
+          disabled={Boolean(maxDay) && month >= getMonth(maxDay)}
           onPress={() => onMonthChange(shiftMonth(month, 1))}
         />
       </View>
       {isExpanded && (
-        <MonthSelects month={month} onMonthChange={onMonthChange} />
+        <MonthSelects
+          month={month}
+          maxDay={maxDay}
+          onMonthChange={onMonthChange}
+        />
       )}
     </>
   );

@@ -40,12 +40,11 @@ function WeekdayNames() {
 export function MonthCalendar({
   selectedDay,
   onDayPress,
-  maxDay,
   recordCounts = [],
   ...headerProps
 }) {
   const { firstWeekday } = useText();
-  const { month } = headerProps;
+  const { month, maxDay } = headerProps;
   const markings = Object.fromEntries(
     recordCounts.map(({ date, count }) => [date, { recordCount: count }]),
   );

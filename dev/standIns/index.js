@@ -18,7 +18,20 @@ async function pickDocument() {
   return canceled ? null : { uri: assets[0].uri, size: assets[0].size };
 }
 
+// The web picker rejects a whole selection if one file lacks an image MIME type,
+// as a HEIC file does in Chromium on Linux.
+function labelFilesAsImages({ target }) {
+  if (!target.accept?.includes("image/")) return;
+  const transfer = new DataTransfer();
+  for (const file of target.files) {
+    const type = file.type.startsWith("image/") ? file.type : "image/unknown";
+    transfer.items.add(new File([file], file.name, { type }));
+  }
+  target.files = transfer.files;
+}
+
 function createPhotoPicker({ isCameraDenied }) {
+  document.addEventListener("change", labelFilesAsImages, { capture: true });
   return {
     ...photoPicker,
     pickPhotos: async (options) =>
@@ -42,7 +55,14 @@ function createDatabaseOpener() {
   };
 }
 
-function createDeviceLock(option) {
+function createDeviceLock(initialOption) {
+  let option = initialOption;
+  globalThis.dev = {
+    ...globalThis.dev,
+    setLockOption(value) {
+      option = value;
+    },
+  };
   return {
     hasCredential: async () => option !== "none",
     authenticate: async () => option !== "fail" && option !== "none",

@@ -49,12 +49,12 @@ export function useEditorForm({
   defaultValues,
   save,
   invalidates,
-  hasRestoredChanges = false,
+  hasOtherChanges = false,
   onDiscard,
 }) {
   const form = useValidatedForm(schema, defaultValues);
   const { closeScreen, discardDialog } = useDiscardGuard(
-    form.formState.isDirty || hasRestoredChanges,
+    form.formState.isDirty || hasOtherChanges,
     onDiscard,
   );
   const saveAction = useAction({

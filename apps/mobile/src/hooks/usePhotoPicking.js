@@ -7,10 +7,14 @@ import { useAction } from "./useAction";
 
 /**
  * Adds picked photos to the form's `photos`. `problem` is null, "denied",
- * "unreadable" or "storage"; `progress` is null or { current, total }.
+ * "unreadable" or "storage".
  */
-export function usePhotoPicking({ form, persistDraft, wasInterrupted }) {
-  const [progress, setProgress] = useState(null);
+export function usePhotoPicking({
+  form,
+  persistDraft,
+  setProgress,
+  wasInterrupted,
+}) {
   const [problem, setProblem] = useState(null);
   const isMountedRef = useRef(true);
 
@@ -66,5 +70,5 @@ export function usePhotoPicking({ form, persistDraft, wasInterrupted }) {
     };
   }, [pickPhotos, wasInterrupted]);
 
-  return { pickPhotos, progress, problem };
+  return { pickPhotos, problem };
 }

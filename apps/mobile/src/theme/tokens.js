@@ -2,7 +2,12 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 16, card: 22, sheet: 28, pill: 999 };
 
-export const sizes = { touchTarget: 44, control: 52, contentWidth: 480 };
+export const sizes = {
+  touchTarget: 44,
+  control: 52,
+  header: 56,
+  contentWidth: 480,
+};
 
 export const centeredColumn = {
   width: "100%",

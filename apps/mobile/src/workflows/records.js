@@ -89,14 +89,34 @@ export async function deleteRecord(services, recordId) {
 }
 
 /** A draft with no changes and no pick in progress is deleted. */
-export function saveDraft({ database }, draft) {
+function writeDraft(transaction, draft) {
   const isEmpty =
     Object.keys(draft.values).length === 0 && !draft.isPickingPhotos;
-  return database.runTransaction((transaction) =>
-    isEmpty
-      ? deleteDraft(transaction, draft.recordId)
-      : upsertDraft(transaction, draft),
-  );
+  return isEmpty
+    ? deleteDraft(transaction, draft.recordId)
+    : upsertDraft(transaction, draft);
+}
+
+// Maps a recordId to the { draft, promise } of a write that has not started.
+const queuedDraftWrites = new Map();
+
+/** Calls share one queued write, so fast typing builds no backlog. */
+export function saveDraft({ database }, draft) {
+  const { recordId } = draft;
+  const write = queuedDraftWrites.get(recordId) ?? {};
+  queuedDraftWrites.set(recordId, write);
+  write.draft = draft;
+  write.promise ??= database
+    .runTransaction((transaction) => {
+      queuedDraftWrites.delete(recordId);
+      return writeDraft(transaction, write.draft);
+    })
+    // The task does not run when BEGIN fails.
+    .catch((error) => {
+      queuedDraftWrites.delete(recordId);
+      throw error;
+    });
+  return write.promise;
 }
 
 export async function discardDraft(services, recordId) {

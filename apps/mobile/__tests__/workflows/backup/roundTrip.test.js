@@ -27,6 +27,7 @@ test("export, erase and import restore every field and every photo's bytes", asy
     const services = await createServicesWithData(data);
     await changeCity(services, data.settings.city);
     const expected = await readUserData(services);
+    expected.settings.exportPromptBaseline = data.records.length;
 
     const backup = await exportToBuffer(services);
     await eraseAllData(services);

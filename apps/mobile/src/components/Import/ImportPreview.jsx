@@ -62,15 +62,6 @@ export function ImportPreview({ preview }) {
   return (
     <Page title={t("import.title")} hasBackButton footer={footer}>
       <BackupSummary preview={preview} />
-      {hasProfile && (
-        <RowGroup>
-          <Row
-            label={t("import.merge")}
-            detail={t("import.mergeDetail", { count: newRecordCount })}
-          />
-          <Row label={t("import.replace")} detail={t("import.replaceDetail")} />
-        </RowGroup>
-      )}
       {preview.skippedPhotoCount > 0 && (
         <Notice
           emoji="🖼️"
@@ -88,6 +79,15 @@ export function ImportPreview({ preview }) {
             setChoices(new Map(choices).set(recordId, side))
           }
         />
+      )}
+      {hasProfile && (
+        <RowGroup>
+          <Row
+            label={t("import.merge")}
+            detail={t("import.mergeDetail", { count: newRecordCount })}
+          />
+          <Row label={t("import.replace")} detail={t("import.replaceDetail")} />
+        </RowGroup>
       )}
     </Page>
   );

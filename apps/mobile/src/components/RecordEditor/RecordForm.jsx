@@ -19,7 +19,7 @@ export function RecordForm({ title, stored, initialValues }) {
   const editor = useRecordForm(stored, initialValues);
   const { form, categories, photoPicking } = editor;
   const { control } = form;
-  const { record, draft } = stored;
+  const { record } = stored;
   const categoryId = useWatch({ control, name: "categoryId" });
   const ideaKey = categoryId === record?.categoryId ? record.ideaKey : null;
 
@@ -30,7 +30,7 @@ export function RecordForm({ title, stored, initialValues }) {
       saveTestID="record-save"
       isSaveDisabled={photoPicking.progress !== null}
     >
-      {draft && (
+      {editor.hasRestoredDraft && (
         <Notice
           emoji="✏️"
           title={t("record.restoredTitle")}

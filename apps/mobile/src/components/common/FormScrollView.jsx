@@ -7,7 +7,6 @@ export const FormScrollContext = createContext(null);
 /** Keeps the focused field visible when the keyboard shrinks the viewport. */
 export function FormScrollView({ children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
   const focusedFieldRef = useRef(null);
 
   const formScroll = useMemo(
@@ -16,8 +15,12 @@ export function FormScrollView({ children, ...scrollViewProps }) {
         focusedFieldRef.current = view;
       },
       scrollToField(view) {
-        view?.measureLayout(contentRef.current, (_left, top) =>
-          scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.sm) }),
+        view?.measureLayout(
+          scrollViewRef.current.getInnerViewRef(),
+          (_left, top) =>
+            scrollViewRef.current?.scrollTo({
+              y: Math.max(0, top - spacing.sm),
+            }),
         );
       },
     }),
@@ -27,7 +30,6 @@ export function FormScrollView({ children, ...scrollViewProps }) {
   return (
     <ScrollView
       ref={scrollViewRef}
-      innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
       onLayout={() => formScroll.scrollToField(focusedFieldRef.current)}
       {...scrollViewProps}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { StyleSheet, View } from "react-native";
 import { useText } from "@/hooks/useText";
-import { centeredColumn, spacing } from "@/theme/tokens";
+import { centeredColumn, sizes, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },

@@ -28,6 +28,7 @@ export async function replaceWithStaging(transaction, staging, filters) {
   await insertPendingSettings(transaction, {
     ...staging.settings,
     isOnboarded: true,
+    exportPromptBaseline: staging.recordCount,
     filters: { ...filters, weatherAware: staging.settings.city !== null },
   });
 }

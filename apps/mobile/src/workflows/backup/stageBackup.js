@@ -14,6 +14,13 @@ import {
 import { fillStaging } from "./fillStaging";
 import { createStaging, discardStaging, forEachRecordBatch } from "./staging";
 
+function hasLocalChanges({ local, incoming }) {
+  return (
+    local.updatedAt > incoming.updatedAt ||
+    local.photoCount > incoming.photoCount
+  );
+}
+
 async function compareWithLocalData(database, staging, progress) {
   const { toLocalRecord } = planCategoryMerge(
     await listCategories(database),
@@ -44,7 +51,10 @@ async function compareWithLocalData(database, staging, progress) {
   const { skippedPhotoCount } = planPhotoMerge(localPhotos, staging.photos);
   return {
     newRecordCount: staging.recordCount - sharedRecordCount,
-    lostRecordCount: (await countRecords(database)) - sharedRecordCount,
+    lostRecordCount:
+      (await countRecords(database)) -
+      sharedRecordCount +
+      conflicts.filter(hasLocalChanges).length,
     skippedPhotoCount,
     conflicts: conflicts.sort(
       (first, second) =>

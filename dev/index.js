@@ -23,4 +23,5 @@ async function startApp() {
   registerRootComponent(createRoot(services));
 }
 
-startApp();
+// With DevTools attached, a request from top-level code reparses the whole bundle.
+queueMicrotask(startApp);

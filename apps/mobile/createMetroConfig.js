@@ -5,8 +5,12 @@ module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push("tsv");
   config.transformer.getTransformOptions = async () => ({
-    // inlineRequires evaluates a module at its first use instead of at startup.
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: {
+      // Babel's module transform gives a smaller bundle and a faster start.
+      experimentalImportSupport: false,
+      // Evaluates a module at its first use instead of at startup.
+      inlineRequires: true,
+    },
   });
   return config;
 };

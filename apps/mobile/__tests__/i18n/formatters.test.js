@@ -1,10 +1,10 @@
 import { createFormatters } from "@/i18n/formatters";
 import { describeInTimeZones } from "../support/timeZones";
 
-function buildFormatters(overrides) {
+function buildFormatters({ uses24hourClock = null, ...overrides } = {}) {
   return createFormatters({
     localeTag: "en-US",
-    uses24hourClock: null,
+    getUses24hourClock: () => uses24hourClock,
     temperatureUnit: "celsius",
     ...overrides,
   });

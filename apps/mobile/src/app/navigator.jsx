@@ -31,7 +31,7 @@ const MAIN_SCREENS = {
 const ImportScreen = createLazyComponent(() => import("./settings/import"));
 const BackgroundTasks = createLazyComponent(
   () => import("@/components/Root/BackgroundTasks"),
-  "BackgroundTasks",
+  { exportName: "BackgroundTasks" },
 );
 
 function renderScreenLayout({ children, navigation }) {

@@ -1,45 +1,36 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useCalendars, useLocales } from "expo-localization";
-import { useMemo } from "react";
+import { getCalendars, useLocales } from "expo-localization";
 import { loadCatalog } from "@/i18n/catalogs";
 import { createFormatters } from "@/i18n/formatters";
 import { createTranslator } from "@/i18n/translator";
 import { getDeviceLanguage, getLocaleTag } from "@/utils/languages";
 
-export function getCatalogQuery(selectedLanguage, deviceLocales) {
+async function loadLocalization({ language, localeTag, temperatureUnit }) {
+  const catalog = await loadCatalog(language);
+  const formatters = createFormatters({
+    localeTag,
+    temperatureUnit,
+    getUses24hourClock: () => getCalendars()[0].uses24hourClock,
+  });
+  const t = createTranslator(language, catalog, formatters.formatNumber);
+  return { ...formatters, language, t };
+}
+
+export function getLocalizationQuery(selectedLanguage, deviceLocales) {
   const language = selectedLanguage ?? getDeviceLanguage(deviceLocales);
+  const locale = {
+    language,
+    localeTag: getLocaleTag(language, deviceLocales),
+    temperatureUnit: deviceLocales[0].temperatureUnit,
+  };
   return {
-    queryKey: ["catalog", language],
-    queryFn: async () => ({ language, catalog: await loadCatalog(language) }),
+    queryKey: ["localization", locale],
+    queryFn: () => loadLocalization(locale),
     placeholderData: keepPreviousData,
-    structuralSharing: false,
   };
 }
 
-// expo-localization numbers Sunday 1; the app numbers Monday 1.
-function toIsoWeekday(deviceWeekday) {
-  return deviceWeekday === 1 ? 7 : deviceWeekday - 1;
-}
-
-/** Returns the value of TextContext, or null until the first catalog is loaded. */
+/** Returns the value of TextContext, or undefined until a catalog has loaded. */
 export function useLocalization(selectedLanguage) {
-  const deviceLocales = useLocales();
-  const [{ uses24hourClock, firstWeekday }] = useCalendars();
-  const { data } = useQuery(getCatalogQuery(selectedLanguage, deviceLocales));
-
-  return useMemo(() => {
-    if (!data) return null;
-    const { language, catalog } = data;
-    const formatters = createFormatters({
-      localeTag: getLocaleTag(language, deviceLocales),
-      temperatureUnit: deviceLocales[0].temperatureUnit,
-      uses24hourClock,
-    });
-    return {
-      ...formatters,
-      language,
-      firstWeekday: firstWeekday ? toIsoWeekday(firstWeekday) : 1,
-      t: createTranslator(language, catalog, formatters.formatNumber),
-    };
-  }, [data, deviceLocales, firstWeekday, uses24hourClock]);
+  return useQuery(getLocalizationQuery(selectedLanguage, useLocales())).data;
 }

@@ -4,13 +4,13 @@ import { initializeDatabase } from "@/db/database";
 import { loadSettingsStore } from "@/store/settingsStore";
 import { applyPendingSettings } from "@/workflows/pendingSettings";
 import { getCategoriesQuery } from "./useCategories";
-import { getCatalogQuery } from "./useLocalization";
+import { getLocalizationQuery } from "./useLocalization";
 import { getProfileQuery } from "./useProfile";
 
 async function loadSettingsAndCatalog(keyValueStorage, queryClient) {
   const settingsStore = await loadSettingsStore(keyValueStorage);
   const { language } = settingsStore.getState();
-  await queryClient.fetchQuery(getCatalogQuery(language, getLocales()));
+  await queryClient.fetchQuery(getLocalizationQuery(language, getLocales()));
   return settingsStore;
 }
 

@@ -2,7 +2,7 @@ import { createContext, useContext } from "react";
 
 export const TextContext = createContext(null);
 
-/** Returns { t, language, firstWeekday } and the functions of i18n/formatters. */
+/** Returns { t, language } and the functions of i18n/formatters. */
 export function useText() {
   return useContext(TextContext);
 }

@@ -10,46 +10,50 @@ const DAY_FORMATS = {
   shortWeekday: { weekday: "short" },
 };
 
+const TIME_FORMATS = {
+  hour: { hour: "numeric" },
+  time: { hour: "numeric", minute: "2-digit" },
+};
+
 /** Days and times have no time zone, so they are parsed and formatted as UTC. */
 export function createFormatters({
   localeTag,
-  uses24hourClock,
+  getUses24hourClock,
   temperatureUnit,
 }) {
-  const hour = { hour: "numeric" };
-  if (uses24hourClock !== null)
-    hour.hourCycle = uses24hourClock ? "h23" : "h12";
-  const formats = {
-    ...DAY_FORMATS,
-    hour,
-    time: { ...hour, minute: "2-digit" },
-  };
-
   // Constructing an Intl formatter is slow on Hermes.
   const dateFormatters = {};
   let numberFormatter;
 
-  function formatInstant(isoInstant, formatName) {
-    dateFormatters[formatName] ??= new Intl.DateTimeFormat(localeTag, {
-      ...formats[formatName],
+  function formatInstant(isoInstant, options) {
+    const cacheKey = JSON.stringify(options);
+    dateFormatters[cacheKey] ??= new Intl.DateTimeFormat(localeTag, {
+      ...options,
       timeZone: "UTC",
     });
-    return dateFormatters[formatName].format(new Date(isoInstant));
+    return dateFormatters[cacheKey].format(new Date(isoInstant));
   }
 
   function formatDay(day, formatName = "long") {
-    return formatInstant(`${day}T12:00:00Z`, formatName);
+    return formatInstant(`${day}T12:00:00Z`, DAY_FORMATS[formatName]);
+  }
+
+  function formatTime(time, formatName = "time") {
+    const options = { ...TIME_FORMATS[formatName] };
+    const uses24hourClock = getUses24hourClock();
+    if (uses24hourClock !== null)
+      options.hourCycle = uses24hourClock ? "h23" : "h12";
+    return formatInstant(`2024-01-01T${time}:00Z`, options);
   }
 
   return {
+    formatTime,
     formatDay,
     formatMonth: (month, formatName = "monthAndYear") =>
       formatDay(`${month}-01`, formatName),
     // 2024-01-01 is a Monday.
     formatWeekday: (weekday, formatName = "weekday") =>
       formatDay(`2024-01-0${weekday}`, formatName),
-    formatTime: (time, formatName = "time") =>
-      formatInstant(`2024-01-01T${time}:00Z`, formatName),
     formatNumber(number) {
       if (number < 1000) return String(number);
       numberFormatter ??= new Intl.NumberFormat(localeTag);

@@ -54,5 +54,12 @@ export function getLabelLayout(segment, segmentIndex, { radius, hubRadius }) {
       nameStart * radians >= fontSize * 0.85
     );
   });
-  return { emojiSize, emojiBoxSize, emojiStart, nameEnd, nameFontSize };
+  return {
+    emojiSize,
+    emojiBoxSize,
+    emojiStart,
+    ringCount,
+    nameEnd,
+    nameFontSize,
+  };
 }

@@ -1,66 +1,77 @@
-import { Text, View } from "react-native";
+import { Text } from "react-native";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { typography } from "@/theme/tokens";
+import { getPolarPoint } from "@/utils/wheel";
 import { getLabelLayout } from "@/utils/wheelLabels";
 
 // Native text, because react-native-svg splits multi-code-point emojis on Android.
 export function WheelLabel({ segment, index, radius, hubRadius }) {
   const styles = useStyles();
-  const { emojiSize, emojiBoxSize, emojiStart, nameEnd, nameFontSize } =
-    getLabelLayout(segment, index, { radius, hubRadius });
-  const middleAngle = (segment.startAngle + segment.endAngle) / 2;
+  const {
+    emojiSize,
+    emojiBoxSize,
+    emojiStart,
+    ringCount,
+    nameEnd,
+    nameFontSize,
+  } = getLabelLayout(segment, index, { radius, hubRadius });
+  const angle = (segment.startAngle + segment.endAngle) / 2;
+
+  /** Returns a box centered on the segment's middle radius, at `distance`. */
+  function getBoxStyle(distance, width, lineHeight) {
+    const { x, y } = getPolarPoint(angle, distance);
+    return {
+      left: radius + x - width / 2,
+      top: radius + y - lineHeight / 2,
+      width,
+      lineHeight,
+    };
+  }
 
   return (
-    <View
-      style={[
-        styles.spoke,
-        {
-          width: radius * 2,
-          height: emojiBoxSize,
-          transform: [{ rotate: `${middleAngle - 90}deg` }],
-        },
-      ]}
-    >
+    <>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.emoji,
+          getBoxStyle(
+            emojiStart + emojiBoxSize / 2,
+            emojiSize * 2,
+            emojiBoxSize,
+          ),
+          { fontSize: emojiSize },
+          // Hundreds of nested transforms would slow down every frame of a spin.
+          ringCount === 1 && { transform: [{ rotate: `${angle}deg` }] },
+        ]}
+      >
+        {segment.category.emoji}
+      </Text>
       {nameFontSize !== undefined && (
         <Text
           allowFontScaling={false}
           numberOfLines={1}
           style={[
             styles.name,
-            { right: radius - nameEnd, fontSize: nameFontSize },
+            getBoxStyle(nameEnd / 2, nameEnd, nameFontSize * 1.5),
+            {
+              fontSize: nameFontSize,
+              transform: [{ rotate: `${angle - 90}deg` }],
+            },
           ]}
         >
           {segment.category.label}
         </Text>
       )}
-      <Text
-        allowFontScaling={false}
-        style={[
-          styles.emoji,
-          {
-            left: radius + emojiStart,
-            minWidth: emojiBoxSize,
-            fontSize: emojiSize,
-          },
-        ]}
-      >
-        {segment.category.emoji}
-      </Text>
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  spoke: { position: "absolute", justifyContent: "center" },
+  emoji: { position: "absolute", color: colors.wheelInk, textAlign: "center" },
   name: {
     ...typography.smallLabel,
     position: "absolute",
     color: colors.wheelInk,
-  },
-  emoji: {
-    position: "absolute",
-    color: colors.wheelInk,
-    textAlign: "center",
-    transform: [{ rotate: "90deg" }],
+    textAlign: "right",
   },
 }));

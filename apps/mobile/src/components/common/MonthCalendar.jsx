@@ -1,3 +1,4 @@
+import { useCalendars } from "expo-localization";
 import { StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { useText } from "@/hooks/useText";
@@ -12,8 +13,16 @@ const CALENDAR_THEME = {
   weekVerticalMargin: 1,
 };
 
+// expo-localization numbers Sunday 1; the app numbers Monday 1.
+function useFirstWeekday() {
+  const [{ firstWeekday }] = useCalendars();
+  if (!firstWeekday) return 1;
+  return firstWeekday === 1 ? 7 : firstWeekday - 1;
+}
+
 function WeekdayNames() {
-  const { firstWeekday, formatWeekday } = useText();
+  const { formatWeekday } = useText();
+  const firstWeekday = useFirstWeekday();
   const weekdays = [
     ...WEEKDAYS.slice(firstWeekday - 1),
     ...WEEKDAYS.slice(0, firstWeekday - 1),
@@ -43,7 +52,7 @@ export function MonthCalendar({
   recordCounts = [],
   ...headerProps
 }) {
-  const { firstWeekday } = useText();
+  const firstWeekday = useFirstWeekday();
   const { month, maxDay } = headerProps;
   const markings = Object.fromEntries(
     recordCounts.map(({ date, count }) => [date, { recordCount: count }]),

@@ -4,7 +4,10 @@ import { useEffect, useState } from "react";
  * Returns a component that renders loadModule()[exportName] once it has loaded.
  * React.lazy would hold its Suspense fallback for at least 300 ms.
  */
-export function createLazyComponent(loadModule, exportName = "default") {
+export function createLazyComponent(
+  loadModule,
+  { exportName = "default", Fallback } = {},
+) {
   let loadedState = {};
 
   async function preload() {
@@ -20,7 +23,8 @@ export function createLazyComponent(loadModule, exportName = "default") {
     }, [Component]);
 
     if (error) throw error;
-    return Component ? <Component {...props} /> : null;
+    if (Component) return <Component {...props} />;
+    return Fallback ? <Fallback {...props} /> : null;
   }
 
   LazyComponent.preload = preload;

@@ -72,8 +72,8 @@ export function Wheel({
 const useStyles = createThemedStyles(({ colors }) => ({
   // The corners of the rotating square must not extend the scrollable area.
   faceClip: { overflow: "hidden" },
-  // A compositing layer of its own is rotated without being redrawn.
-  layer: { backfaceVisibility: "hidden" },
+  // The browser's equivalent of the two rasterization props.
+  layer: { willChange: "transform" },
   hub: {
     ...centeredContent,
     position: "absolute",

@@ -82,6 +82,7 @@ test("photos become JPEGs of at most 2048 px and are never enlarged", async ({
 test("saving applies a new cover and a removal", async ({ page }) => {
   await launchWithPhotos(page, [101, 102, 103]);
   await editFirstRecord(page);
+  await expectImageWidths(getPhotoTiles(page), [101, 102, 103]);
 
   await getControl(page, "radio", "Use photo 3 as the cover").click();
   await pressButton(page, "Remove photo 3");

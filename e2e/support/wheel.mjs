@@ -18,12 +18,12 @@ export function getEmojiAtPointer(page) {
 
 /** Returns a handle to the set of transforms that the wheel takes from now on. */
 export function recordWheelTransforms(page) {
-  return page.getByTestId("wheel-face").evaluateHandle((face) => {
-    const transforms = new Set([face.style.transform]);
-    new MutationObserver(() => transforms.add(face.style.transform)).observe(
-      face,
-      { attributeFilter: ["style"] },
-    );
+  return page.evaluateHandle(() => {
+    const transforms = new Set(["rotate(0deg)"]);
+    new MutationObserver(() => {
+      const face = document.querySelector("[data-testid=wheel-face]");
+      if (face?.style.transform) transforms.add(face.style.transform);
+    }).observe(document.body, { attributeFilter: ["style"], subtree: true });
     return transforms;
   });
 }

@@ -6,6 +6,8 @@ const FONT_URLS_BY_WEIGHT = {
 };
 
 export function registerFonts() {
+  // The browser's equivalent of lineBreakStrategyIOS="hangul-word".
+  document.styleSheets[0].insertRule(":lang(ko) { word-break: keep-all }");
   for (const [weight, url] of Object.entries(FONT_URLS_BY_WEIGHT)) {
     const fontFace = new FontFace("Nunito", `url("${url}")`, { weight });
     document.fonts.add(fontFace);

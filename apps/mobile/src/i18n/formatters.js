@@ -10,6 +10,9 @@ const DAY_FORMATS = {
   shortWeekday: { weekday: "short" },
 };
 
+// These stand alone, and Intl lowercases them in five of the languages.
+const CAPITALIZED_FORMATS = ["full", "monthAndYear", "month", "weekday"];
+
 const TIME_FORMATS = {
   hour: { hour: "numeric" },
   time: { hour: "numeric", minute: "2-digit" },
@@ -35,7 +38,9 @@ export function createFormatters({
   }
 
   function formatDay(day, formatName = "long") {
-    return formatInstant(`${day}T12:00:00Z`, DAY_FORMATS[formatName]);
+    const text = formatInstant(`${day}T12:00:00Z`, DAY_FORMATS[formatName]);
+    if (!CAPITALIZED_FORMATS.includes(formatName)) return text;
+    return text[0].toUpperCase() + text.slice(1);
   }
 
   function formatTime(time, formatName = "time") {

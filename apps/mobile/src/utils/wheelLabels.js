@@ -45,11 +45,13 @@ export function getLabelLayout(segment, segmentIndex, { radius, hubRadius }) {
     radius - RIM_GAP - emojiBoxSize * (1 + (segmentIndex % ringCount));
 
   const nameEnd = emojiStart - NAME_GAP;
+  const maxNameFontSize = Math.max(10, Math.ceil(emojiSize / 2));
   const nameFontSize = NAME_FONT_SIZES.find((fontSize) => {
     const nameStart =
       nameEnd - estimateTextWidth(segment.category.label, fontSize);
     return (
-      fontSize <= Math.ceil(emojiSize * 0.5) &&
+      ringCount === 1 &&
+      fontSize <= maxNameFontSize &&
       nameStart >= hubRadius + NAME_GAP &&
       nameStart * radians >= fontSize * 0.85
     );

@@ -11,13 +11,18 @@ import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { centeredContent, radii, spacing } from "@/theme/tokens";
 
 const AVATAR_SIZE = 72;
+const MAX_HEADING_NAME_LENGTH = 10;
 
 function Partner({ name, emoji }) {
   const styles = useStyles();
   return (
     <View style={styles.partner}>
       <EmojiDisc emoji={emoji} size={AVATAR_SIZE} style={styles.avatar} />
-      <AppText variant="heading" tone="onAccent" isCentered>
+      <AppText
+        variant={name.length > MAX_HEADING_NAME_LENGTH ? "label" : "heading"}
+        tone="onAccent"
+        isCentered
+      >
         {name}
       </AppText>
     </View>
@@ -79,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   partners: { flexDirection: "row" },
   partner: { flex: 1, gap: spacing.xs },
   avatar: { alignSelf: "center", backgroundColor: colors.onAccent },
-  heart: { ...centeredContent, height: AVATAR_SIZE },
+  heart: { ...centeredContent, width: spacing.sm, height: AVATAR_SIZE },
   editButton: {
     ...centeredContent,
     alignSelf: "center",

@@ -61,7 +61,7 @@ export function ToastHost() {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
     backgroundColor: colors.surface,
-    borderColor: colors.hairline,
+    borderColor: colors.accent,
     borderRadius: radii.control,
     borderWidth: 1,
     boxShadow: shadows.raised,

@@ -41,5 +41,5 @@ export function ChoiceChips({
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { minWidth: "40%" },
+  halfWidth: { minWidth: "48%" },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { radii, spacing } from "@/theme/tokens";
+import { radii } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { EmojiDisc } from "./EmojiDisc";
@@ -25,7 +25,7 @@ export function EmptyState({ emoji, title, message, children }) {
 const styles = StyleSheet.create({
   card: {
     marginVertical: "auto",
-    padding: spacing.xl,
+    padding: 20,
     borderRadius: radii.sheet,
   },
   picture: { alignSelf: "center" },

@@ -15,7 +15,9 @@ export function Notice({ emoji, title, message, onDismiss, children }) {
       <View style={styles.header}>
         <EmojiDisc emoji={emoji} />
         <View aria-live="polite" style={styles.texts}>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="label" style={onDismiss && styles.dismissibleTitle}>
+            {title}
+          </AppText>
           <AppText variant="small" tone="muted">
             {message}
           </AppText>
@@ -38,5 +40,6 @@ const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm },
   header: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   texts: { flex: 1 },
-  dismiss: { margin: -spacing.sm },
+  dismissibleTitle: { marginRight: 32 },
+  dismiss: { position: "absolute", top: -11, right: -11 },
 });

@@ -1,7 +1,7 @@
 import axe from "axe-core";
 import { getDialog, pressRow } from "./support/actions.mjs";
 import { expect, test } from "./support/fixtures.mjs";
-import { loadMessages, TOURS } from "./support/tour.mjs";
+import { loadMessages, SCREEN_SCENARIOS } from "./support/screenScenarios.mjs";
 
 const MIN_TARGET_SIZE = 44;
 const TARGET_SELECTOR = `input, textarea, select, button,
@@ -48,12 +48,14 @@ for (const colorScheme of ["light", "dark"]) {
   test.describe(`in the ${colorScheme} theme`, () => {
     test.use({ colorScheme, viewport: { width: 320, height: 568 } });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`the ${tourName} screens are accessible`, async ({ page }) => {
+    for (const [scenarioName, runScenario] of Object.entries(
+      SCREEN_SCENARIOS,
+    )) {
+      test(`the ${scenarioName} screens are accessible`, async ({ page }) => {
         await page.addInitScript(axe.source);
         const findings = [];
 
-        async function inspect(screenName) {
+        async function inspectScreen(screenName) {
           await waitForAnimations(page);
           const smallTargets = await listSmallTargets(page);
           const violations = await listSeriousViolations(page);
@@ -61,7 +63,11 @@ for (const colorScheme of ["light", "dark"]) {
             findings.push({ screenName, smallTargets, violations });
           }
         }
-        await runTour({ page, text: await loadMessages("en"), inspect });
+        await runScenario({
+          page,
+          text: await loadMessages("en"),
+          inspectScreen,
+        });
 
         expect(findings).toEqual([]);
       });

@@ -81,7 +81,9 @@ test("photos become JPEGs of at most 2048 px and are never enlarged", async ({
 
 test("saving applies a new cover and a removal", async ({ page }) => {
   await launchWithPhotos(page, [101, 102, 103]);
-  await editFirstRecord(page);
+  await openFirstRecord(page);
+  await expectImageWidths(getGalleryPhotos(page), [101, 102, 103]);
+  await page.getByTestId("record-edit").click();
   await expectImageWidths(getPhotoTiles(page), [101, 102, 103]);
 
   await getControl(page, "radio", "Use photo 3 as the cover").click();

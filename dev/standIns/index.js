@@ -15,7 +15,7 @@ async function downloadFile(uri, { fileName }) {
 // The real picker, without the transfer to a cache directory.
 async function pickDocument() {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
-  return canceled ? null : { uri: assets[0].uri, size: assets[0].size };
+  return canceled ? null : assets[0].uri;
 }
 
 // The web picker rejects a whole selection if one file lacks an image MIME type,
@@ -93,7 +93,7 @@ export function createStandIns(searchParams) {
 
   return {
     deviceLock: createDeviceLock(searchParams.get("lock")),
-    documentPicker: { pickDocument },
+    documentPicker: { pickDocument, async deleteCopies() {} },
     files: createBrowserFiles(),
     openDatabase: createDatabaseOpener(),
     async openSystemSettings() {

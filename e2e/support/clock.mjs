@@ -2,7 +2,7 @@ import { setAppVisibility } from "./actions.mjs";
 import { expect } from "./fixtures.mjs";
 
 /** A Wednesday at 18:00 in Berlin, the time zone of the tests. */
-export const DEFAULT_INSTANT = "2027-03-10T18:00:00+01:00";
+const DEFAULT_INSTANT = "2027-03-10T18:00:00+01:00";
 
 /** Starts a running clock at `isoInstant`. Call it before the first navigation. */
 export function installClock(page, isoInstant = DEFAULT_INSTANT) {

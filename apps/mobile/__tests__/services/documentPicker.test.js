@@ -4,6 +4,10 @@ import { describePlatform, native } from "./nativeModules";
 import { documentPicker } from "@/services/documentPicker";
 import { files } from "@/services/files";
 
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+}));
+
 const PICKED_URI = Platform.select({
   android: "content://downloads/document/msf%3A42",
   ios: "file:///container/tmp/app.twospin.mobile-Inbox/backup.json",
@@ -40,31 +44,39 @@ test("returns null when cancelled", async () => {
   expect(await documentPicker.pickDocument()).toBeNull();
 });
 
-test("returns a uri and size that Files.openReader can read", async () => {
-  const { uri, size } = await pickDocument('{"version":1}');
+test("returns a uri that Files.openReader can read", async () => {
+  const uri = await pickDocument('{"version":1}');
 
   const reader = await files.openReader(uri);
 
-  expect(new TextDecoder().decode(await reader.read(size))).toBe(
+  expect(new TextDecoder().decode(await reader.read(reader.size))).toBe(
     '{"version":1}',
   );
 });
 
 test("returns a uri that Files.deleteTemporaryFile deletes", async () => {
-  const { uri } = await pickDocument("{}");
+  const uri = await pickDocument("{}");
 
   await files.deleteTemporaryFile(uri);
 
   expect(listCachedDocuments()).toEqual([]);
 });
 
-test("overwrites the previous pick", async () => {
-  await pickDocument("first");
-  await pickDocument("second");
+test("deleting the previous pick keeps the current one", async () => {
+  const previousUri = await pickDocument("first");
+  const uri = await pickDocument("second");
 
-  expect(listCachedDocuments().map((file) => file.textSync())).toEqual([
-    "second",
-  ]);
+  await files.deleteTemporaryFile(previousUri);
+
+  expect(new File(uri).textSync()).toBe("second");
+});
+
+test("deleteCopies deletes every remaining copy", async () => {
+  await pickDocument("{}");
+
+  await documentPicker.deleteCopies();
+
+  expect(new Directory(Paths.cache, "DocumentPicker").exists).toBe(false);
 });
 
 describePlatform("ios", () => {
@@ -80,6 +92,15 @@ describePlatform("android", () => {
     await pickDocument("{}");
 
     expect(await new File(PICKED_URI).text()).toBe("{}");
+  });
+
+  test("does not copy a file that is too large to import", async () => {
+    getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: PICKED_URI, size: 8_000_000_001 }],
+    });
+
+    expect(await documentPicker.pickDocument()).toBe(PICKED_URI);
   });
 
   test("deletes a partial copy after a failure", async () => {

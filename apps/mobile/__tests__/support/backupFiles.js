@@ -42,7 +42,7 @@ export function buildBackupWith(location, value) {
 }
 
 /** `content` is a string, a Buffer or a value to serialize. Returns the URI. */
-export function writePickedFile({ files }, content) {
+function writePickedFile({ files }, content) {
   const uri = `cache://${randomUUID()}`;
   const isSerialized = typeof content === "string" || Buffer.isBuffer(content);
   files.contents.set(

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { drawCategory, findCandidates, getTimeOfDay } from "@/utils/draw";
-import { DEFAULT_FILTERS } from "@/utils/settings";
+import { DEFAULT_SPIN_FILTERS } from "@/utils/settings";
 import { buildCategory } from "../support/factories";
 import { randomValueArbitrary } from "../support/randomValues";
 
@@ -50,7 +50,7 @@ test("getTimeOfDay maps all 24 hours", () => {
 });
 
 test("the default filters are no budget cap, weather off and time auto", () => {
-  expect(DEFAULT_FILTERS).toEqual({
+  expect(DEFAULT_SPIN_FILTERS).toEqual({
     budgetMax: null,
     weatherAware: false,
     timeOfDay: "auto",

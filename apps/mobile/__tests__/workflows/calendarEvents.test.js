@@ -6,7 +6,10 @@ import { createTestServices } from "../support/testServices";
 const EVENT = { id: "r1", title: "../東京 🍣", date: "2027-03-14" };
 
 function createServices() {
-  return createTestServices({ sharing: { shareFile: jest.fn() } });
+  return createTestServices({
+    sharing: { shareFile: jest.fn() },
+    documentPicker: { deleteCopies: jest.fn() },
+  });
 }
 
 test("the event is shared as a complete UTF-8 .ics file", async () => {

@@ -3,7 +3,7 @@ import { upsertRows } from "./rows";
 export const PHOTO_COLUMNS = `id, recordId, filePath, width, height,
   sortOrder AS "order"`;
 
-export function toPhotoRow({ id, recordId, filePath, width, height, order }) {
+function toPhotoRow({ id, recordId, filePath, width, height, order }) {
   return { id, recordId, filePath, width, height, sortOrder: order };
 }
 

@@ -6,7 +6,7 @@ export const RECORD_COLUMNS = `id, categoryId, categoryNameSnapshot, date, statu
   placeName, note, rating, source, ideaKey, createdAt, updatedAt`;
 
 /** Adds the derived columns. SQLite folds only ASCII, so keys are folded here. */
-export function toRecordRow(record) {
+function toRecordRow(record) {
   const placeName = record.placeName ?? "";
   return {
     id: record.id,

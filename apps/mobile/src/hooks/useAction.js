@@ -40,16 +40,22 @@ export function useAction({
     [dismissError],
   );
 
+  function refreshQueries() {
+    return queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => invalidates.includes(queryKey[0]),
+    });
+  }
+
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: ({ input }) => perform(services, input),
     async onSuccess(result, { input }) {
-      await queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => invalidates.includes(queryKey[0]),
-      });
+      await refreshQueries();
       onSuccess?.(result, input);
     },
     onError(error, { retryAction }) {
       console.warn(error);
+      // A later step can fail after the transaction was committed.
+      refreshQueries();
       errorMessageRef.current = t(errorKey);
       showError(errorMessageRef.current, retryAction);
     },

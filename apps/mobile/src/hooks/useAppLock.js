@@ -65,8 +65,10 @@ export function useAppLock() {
     const subscription = AppState.addEventListener("change", (state) => {
       setIsInactive(state !== "active");
       if (state === "background") {
-        const { isOpen } = systemUiStore.getState();
-        background ??= { startTime: Date.now(), isInSystemUi: isOpen };
+        // On iOS a picker or share sheet leaves the app in the foreground.
+        const isInSystemUi =
+          systemUiStore.getState().isOpen && Platform.OS !== "ios";
+        background ??= { startTime: Date.now(), isInSystemUi };
         setIsInBackground(true);
       } else if (state === "active" && background) {
         const backgroundMs = Date.now() - background.startTime;

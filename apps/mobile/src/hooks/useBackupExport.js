@@ -1,37 +1,41 @@
-import { useEffect, useRef, useState } from "react";
+import { useStore } from "zustand";
+import { exportStore } from "@/store/exportStore";
 import { runWithSystemUi } from "@/store/systemUiStore";
 import { useAction } from "./useAction";
 import { useSetting } from "./useSettings";
 import { useText } from "./useText";
 import { useToast } from "./useToast";
 
+async function writeBackup(services, language) {
+  const abortController = new AbortController();
+  exportStore.setState({ progress: 0, abortController });
+  try {
+    const { exportBackup } = await import("@/workflows/backup/exportBackup");
+    return await exportBackup(services, {
+      language,
+      signal: abortController.signal,
+      onProgress: (progress) => exportStore.setState({ progress }),
+    });
+  } finally {
+    exportStore.setState({ progress: null, abortController: null });
+  }
+}
+
+function cancelExport() {
+  exportStore.getState().abortController?.abort();
+}
+
 /** `progress` is null, or a fraction while the file is written. */
 export function useBackupExport() {
   const { t, language } = useText();
   const { showError } = useToast();
   const lastExportAt = useSetting("lastExportAt");
-  const [progress, setProgress] = useState(null);
-  const abortControllerRef = useRef(null);
-
-  async function writeBackup(services) {
-    const { exportBackup } = await import("@/workflows/backup/exportBackup");
-    abortControllerRef.current = new AbortController();
-    setProgress(0);
-    try {
-      return await exportBackup(services, {
-        language,
-        signal: abortControllerRef.current.signal,
-        onProgress: setProgress,
-      });
-    } finally {
-      setProgress(null);
-    }
-  }
+  const progress = useStore(exportStore, (state) => state.progress);
 
   const { run } = useAction({
     async perform(services) {
       const { files, settingsStore, sharing } = services;
-      const backup = await writeBackup(services);
+      const backup = await writeBackup(services, language);
       if (!backup) return;
 
       const uri = await files.getUri(backup.path);
@@ -55,10 +59,10 @@ export function useBackupExport() {
     errorKey: "errors.exportFailed",
   });
 
-  function cancelExport() {
-    abortControllerRef.current?.abort();
+  function startExport() {
+    if (exportStore.getState().progress === null)
+      run(null, { onRetry: startExport });
   }
-  useEffect(() => cancelExport, []);
 
-  return { progress, lastExportAt, startExport: () => run(), cancelExport };
+  return { progress, lastExportAt, startExport, cancelExport };
 }

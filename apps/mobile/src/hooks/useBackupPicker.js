@@ -9,10 +9,8 @@ export function useBackupPicker() {
     perform: ({ documentPicker }) =>
       runWithSystemUi(() => documentPicker.pickDocument()),
     errorKey: "errors.pickerFailed",
-    onSuccess(file) {
-      // pickedAt distinguishes two picks of the same uri.
-      if (file)
-        navigation.navigate("import", { uri: file.uri, pickedAt: Date.now() });
+    onSuccess(uri) {
+      if (uri) navigation.navigate("import", { uri });
     },
   });
   return () => run();

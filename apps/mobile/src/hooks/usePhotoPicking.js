@@ -6,7 +6,7 @@ import { storePhoto } from "@/workflows/photos";
 import { useAction } from "./useAction";
 
 /**
- * Adds picked photos to the form's `photos`. `problem` is null, "denied",
+ * Adds picked photos to the form's `photos`. `errorCode` is null, "denied",
  * "unreadable" or "storage".
  */
 export function usePhotoPicking({
@@ -15,7 +15,7 @@ export function usePhotoPicking({
   setProgress,
   wasInterrupted,
 }) {
-  const [problem, setProblem] = useState(null);
+  const [errorCode, setErrorCode] = useState(null);
   const isMountedRef = useRef(true);
 
   async function addPhotos(services, uris) {
@@ -28,7 +28,7 @@ export function usePhotoPicking({
           shouldDirty: true,
         });
       } catch (error) {
-        setProblem(
+        setErrorCode(
           error instanceof UnreadableImageError ? "unreadable" : "storage",
         );
       }
@@ -47,16 +47,16 @@ export function usePhotoPicking({
       const { isDenied, uris } = await runWithSystemUi(() =>
         photoPicker.pickPhotos({ source, limit }),
       );
-      if (isDenied) setProblem("denied");
+      if (isDenied) setErrorCode("denied");
       return uris;
     } finally {
       if (isMountedRef.current) await persistDraft({ isPickingPhotos: false });
     }
   }
 
-  const { run: pickPhotos } = useAction({
+  const { run: pickPhotos, isPending: isPicking } = useAction({
     async perform(services, source) {
-      setProblem(null);
+      setErrorCode(null);
       await addPhotos(services, await pickUris(services, source));
     },
     errorKey: "errors.pickerFailed",
@@ -70,5 +70,5 @@ export function usePhotoPicking({
     };
   }, [pickPhotos, wasInterrupted]);
 
-  return { pickPhotos, problem };
+  return { pickPhotos, isPicking, errorCode };
 }

@@ -69,10 +69,14 @@ export function useRecordForm(stored, initialValues) {
     onDiscard: () => discard.run(recordId),
     save(_services, values) {
       const { label } = categories.find(({ id }) => id === values.categoryId);
-      return saveRecord(services, recordId, {
-        ...values,
-        categoryNameSnapshot: label,
-      });
+      const fields = { ...values, categoryNameSnapshot: label };
+      // A planned record may have become done while the form was open.
+      const keepsStoredStatus =
+        record &&
+        values.status === record.status &&
+        values.date === record.date;
+      if (keepsStoredStatus) delete fields.status;
+      return saveRecord(services, recordId, fields);
     },
   });
   const { form } = editor;

@@ -1,11 +1,16 @@
 /**
- * DocumentPicker: pickDocument() resolves to { uri, size }, or to null when
- * cancelled. `uri` is a temporary file for Files.openReader(), which
- * Files.deleteTemporaryFile() deletes and the next pick overwrites.
+ * DocumentPicker:
+ * - pickDocument() resolves to the uri of a temporary copy, or to null when
+ *   cancelled. Files.openReader() reads it; Files.deleteTemporaryFile() deletes it.
+ * - deleteCopies() deletes the copies that a killed app has left behind.
  */
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
+import { MAX_FILE_BYTES } from "@/utils/backup/format";
+import { createId } from "./createId";
+
+const COPY_DIRECTORY = "DocumentPicker";
 
 async function transferToCache(source, target) {
   // iOS hands over a private copy, so a rename is enough.
@@ -31,10 +36,18 @@ export const documentPicker = {
       copyToCacheDirectory: false,
     });
     if (canceled) return null;
+    const [{ uri, size }] = assets;
+    // The import reads only the size of such a file, so the copy is skipped.
+    if (Platform.OS === "android" && size > MAX_FILE_BYTES) return uri;
 
-    const target = new File(Paths.cache, "DocumentPicker", "document");
+    const target = new File(Paths.cache, COPY_DIRECTORY, createId());
     target.parentDirectory.create({ idempotent: true });
-    await transferToCache(new File(assets[0].uri), target);
-    return { uri: target.uri, size: target.size };
+    await transferToCache(new File(uri), target);
+    return target.uri;
+  },
+
+  async deleteCopies() {
+    const directory = new Directory(Paths.cache, COPY_DIRECTORY);
+    if (directory.exists) directory.delete();
   },
 };

@@ -1,4 +1,4 @@
-export const DEFAULT_FILTERS = {
+export const DEFAULT_SPIN_FILTERS = {
   budgetMax: null,
   weatherAware: false,
   timeOfDay: "auto",
@@ -20,6 +20,6 @@ export const DEFAULT_SETTINGS = {
   lastExportAt: null,
   // The record count at the last export, or when the prompt was last dismissed.
   exportPromptBaseline: 0,
-  filters: DEFAULT_FILTERS,
+  filters: DEFAULT_SPIN_FILTERS,
   previousCategoryId: null,
 };

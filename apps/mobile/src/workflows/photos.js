@@ -49,13 +49,16 @@ export async function storePhoto(services, pickedUri) {
   }
 }
 
+export async function deletePhotoAndThumbnail(files, photoPath) {
+  await files.deleteFile(getThumbnailPath(photoPath));
+  await files.deleteFile(photoPath);
+}
+
 /** Call after the rows are gone. A failure leaves files for the next sweep. */
 export async function deletePhotoFiles({ files }, photos) {
   try {
-    for (const { filePath } of photos) {
-      await files.deleteFile(filePath);
-      await files.deleteFile(getThumbnailPath(filePath));
-    }
+    for (const { filePath } of photos)
+      await deletePhotoAndThumbnail(files, filePath);
   } catch (error) {
     console.warn("deleteFile failed; deleteOrphanedPhotos will retry", error);
   }

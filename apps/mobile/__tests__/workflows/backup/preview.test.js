@@ -56,8 +56,17 @@ test.each([
   ]);
 });
 
-test("another photo list of the same length is a conflict", async () => {
-  expect(await listConflicts({}, buildPhotos("r1", ["p2"]))).toHaveLength(1);
+test("a photo that the file lacks makes Replace lose its record", async () => {
+  const backup = buildBackup({
+    records: [RECORD],
+    photos: buildPhotos("r1", ["p2"]),
+  });
+
+  expect((await stageContent(services, backup)).lostRecordCount).toBe(4);
+});
+
+test("another photo list alone is no conflict", async () => {
+  expect(await listConflicts({}, buildPhotos("r1", ["p2"]))).toEqual([]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { EmptyState } from "@/components/common/EmptyState";
+import { MessageCard } from "@/components/common/MessageCard";
 import { ExportRow } from "@/components/common/ExportRow";
 import { Page } from "@/components/common/Page";
 import { RowGroup } from "@/components/common/RowGroup";
@@ -20,7 +20,7 @@ export default function EraseScreen() {
       <RowGroup title={t("erase.exportFirst")}>
         <ExportRow backupExport={backupExport} />
       </RowGroup>
-      <EmptyState
+      <MessageCard
         emoji="🗑️"
         title={t("erase.heading")}
         message={t("erase.message")}
@@ -32,7 +32,7 @@ export default function EraseScreen() {
           disabled={backupExport.progress !== null}
           onPress={() => setIsConfirming(true)}
         />
-      </EmptyState>
+      </MessageCard>
       <ConfirmDialog
         isOpen={isConfirming}
         title={t("erase.confirmTitle")}

@@ -1,6 +1,6 @@
 import { ImportFlow } from "@/components/Import/ImportFlow";
 
 export default function ImportScreen({ route }) {
-  const { uri, pickedAt } = route.params;
-  return <ImportFlow key={pickedAt} uri={uri} />;
+  const { uri } = route.params;
+  return <ImportFlow key={uri} uri={uri} />;
 }

@@ -1,8 +1,8 @@
 import { Button } from "@/components/common/Button";
-import { EmptyState } from "@/components/common/EmptyState";
+import { MessageCard } from "@/components/common/MessageCard";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
-import { Headlines } from "@/components/Stats/Headlines";
+import { SummaryMetrics } from "@/components/Stats/SummaryMetrics";
 import { MonthChart } from "@/components/Stats/MonthChart";
 import { Rankings } from "@/components/Stats/Rankings";
 import { TriedCategories } from "@/components/Stats/TriedCategories";
@@ -17,7 +17,10 @@ export default function StatsScreen({ navigation }) {
     <Page title={t("tabs.stats")} query={statsQuery}>
       {(stats) => (
         <>
-          <Headlines totalCount={stats.totalCount} streaks={stats.streaks} />
+          <SummaryMetrics
+            totalCount={stats.totalCount}
+            streaks={stats.streaks}
+          />
           {stats.streaks.needsDateThisWeek && (
             <Notice
               emoji="⏳"
@@ -26,7 +29,7 @@ export default function StatsScreen({ navigation }) {
             />
           )}
           {stats.totalCount === 0 ? (
-            <EmptyState
+            <MessageCard
               emoji="📊"
               title={t("stats.emptyTitle")}
               message={t("stats.emptyMessage")}
@@ -35,7 +38,7 @@ export default function StatsScreen({ navigation }) {
                 label={t("common.openWheel")}
                 onPress={() => navigation.navigate("roulette")}
               />
-            </EmptyState>
+            </MessageCard>
           ) : (
             <>
               <MonthChart months={stats.months} />

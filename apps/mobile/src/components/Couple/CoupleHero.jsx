@@ -20,6 +20,7 @@ function Partner({ name, emoji }) {
       <EmojiDisc emoji={emoji} size={AVATAR_SIZE} style={styles.avatar} />
       <AppText
         variant={name.length > MAX_HEADING_NAME_LENGTH ? "label" : "heading"}
+        maxFontSizeMultiplier={1.3}
         tone="onAccent"
         isCentered
       >

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/common/Button";
-import { EmptyState } from "@/components/common/EmptyState";
+import { MessageCard } from "@/components/common/MessageCard";
 import { useText } from "@/hooks/useText";
 import { DraftPrompt } from "./DraftPrompt";
 
@@ -10,7 +10,7 @@ export function EmptyHistory() {
   return (
     <>
       <DraftPrompt />
-      <EmptyState
+      <MessageCard
         emoji="💌"
         title={t("history.emptyTitle")}
         message={t("history.emptyMessage")}
@@ -19,7 +19,7 @@ export function EmptyHistory() {
           label={t("common.openWheel")}
           onPress={() => navigation.navigate("roulette")}
         />
-      </EmptyState>
+      </MessageCard>
     </>
   );
 }

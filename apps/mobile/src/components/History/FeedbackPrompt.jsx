@@ -4,6 +4,7 @@ import { Chip, ChipRow } from "@/components/common/Chip";
 import { Notice } from "@/components/common/Notice";
 import { RatingInput } from "@/components/common/Rating";
 import { useCategories } from "@/hooks/useCategories";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import {
   useChangeRecord,
   useDismissFeedback,
@@ -20,6 +21,7 @@ export function FeedbackPrompt() {
   const record = useRecordNeedingFeedback();
   const changeRecord = useChangeRecord();
   const dismissFeedback = useDismissFeedback();
+  const runOnce = useDoubleTapGuard();
   if (!record) return null;
 
   const { id } = record;
@@ -29,12 +31,12 @@ export function FeedbackPrompt() {
       emoji={emoji}
       title={t("feedback.title")}
       message={`${label} · ${formatDay(record.date, "short")}`}
-      onDismiss={() => dismissFeedback(id)}
+      onDismiss={() => runOnce(() => dismissFeedback(id))}
     >
       <View style={styles.rating}>
         <RatingInput
           rating={null}
-          onChange={(rating) => changeRecord({ id, rating })}
+          onChange={(rating) => runOnce(() => changeRecord({ id, rating }))}
         />
       </View>
       <ChipRow>
@@ -44,7 +46,7 @@ export function FeedbackPrompt() {
         />
         <Chip
           label={t("feedback.didNotGo")}
-          onPress={() => changeRecord({ id, status: "skipped" })}
+          onPress={() => runOnce(() => changeRecord({ id, status: "skipped" }))}
         />
       </ChipRow>
     </Notice>

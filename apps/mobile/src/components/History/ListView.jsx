@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
-import { EmptyState } from "@/components/common/EmptyState";
+import { MessageCard } from "@/components/common/MessageCard";
 import { useText } from "@/hooks/useText";
 import { BackupPrompt } from "./BackupPrompt";
 import { DraftPrompt } from "./DraftPrompt";
@@ -33,7 +33,7 @@ export function ListView({ recordCount }) {
         </>
       }
       emptyState={
-        <EmptyState
+        <MessageCard
           emoji="🔍"
           title={t("history.noMatchTitle")}
           message={t("history.noMatchMessage")}
@@ -43,7 +43,7 @@ export function ListView({ recordCount }) {
             label={t("filters.reset")}
             onPress={() => setFilters(NO_FILTERS)}
           />
-        </EmptyState>
+        </MessageCard>
       }
     />
   );

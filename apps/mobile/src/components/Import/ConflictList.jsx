@@ -12,7 +12,7 @@ const PAGE_SIZE = 20;
 const SIDES = ["local", "incoming"];
 
 function describeRecord(record, categories, { t, formatDay }) {
-  const facts = [
+  const summaryParts = [
     getRecordCategory(record, categories).label,
     formatDay(record.date, "medium"),
     t(`status.${record.status}`),
@@ -20,7 +20,7 @@ function describeRecord(record, categories, { t, formatDay }) {
     record.rating && t("units.stars", { count: record.rating }),
     record.photoCount && t("units.photos", { count: record.photoCount }),
   ];
-  return [facts.filter(Boolean).join(" · "), record.note]
+  return [summaryParts.filter(Boolean).join(" · "), record.note]
     .filter(Boolean)
     .join("\n");
 }

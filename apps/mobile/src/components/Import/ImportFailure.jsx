@@ -1,6 +1,6 @@
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
-import { EmptyState } from "@/components/common/EmptyState";
+import { MessageCard } from "@/components/common/MessageCard";
 import { useBackupPicker } from "@/hooks/useBackupPicker";
 import { useText } from "@/hooks/useText";
 import { BackupError } from "@/utils/backup/backupError";
@@ -11,7 +11,7 @@ export function ImportFailure({ error }) {
   const isInvalid = error instanceof BackupError;
 
   return (
-    <EmptyState
+    <MessageCard
       emoji="📄"
       title={isInvalid ? t("import.invalidTitle") : t("import.unreadableTitle")}
       message={
@@ -29,6 +29,6 @@ export function ImportFailure({ error }) {
         {t("import.untouched")}
       </AppText>
       <Button label={t("import.chooseAnother")} onPress={pickBackup} />
-    </EmptyState>
+    </MessageCard>
   );
 }

@@ -4,7 +4,7 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { DiscardDialog } from "@/components/common/ConfirmDialog";
 import { Page } from "@/components/common/Page";
-import { ProgressBar } from "@/components/common/ProgressBar";
+import { FractionBar } from "@/components/common/FractionBar";
 import { useText } from "@/hooks/useText";
 import { radii, spacing } from "@/theme/tokens";
 
@@ -22,7 +22,7 @@ export function StepPage({ onboarding, children }) {
     <Page
       hasBackButton
       actions={
-        <ProgressBar
+        <FractionBar
           label={t("onboarding.progress", { number, total })}
           fraction={number / total}
           style={styles.progress}

@@ -28,7 +28,7 @@ export function RecordForm({ title, stored, initialValues }) {
       title={title}
       editor={editor}
       saveTestID="record-save"
-      isSaveDisabled={photoPicking.progress !== null}
+      isSaveDisabled={photoPicking.isPicking}
     >
       {editor.hasRestoredDraft && (
         <Notice

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/common/Button";
-import { EmptyState } from "@/components/common/EmptyState";
+import { MessageCard } from "@/components/common/MessageCard";
 import { useUpdateSettings } from "@/hooks/useSettings";
 import { useText } from "@/hooks/useText";
-import { DEFAULT_FILTERS } from "@/utils/settings";
+import { DEFAULT_SPIN_FILTERS } from "@/utils/settings";
 
 // Resetting the filters may not help with these causes.
 const CAUSES_IN_CATEGORIES = ["categories", "time"];
@@ -15,14 +15,14 @@ export function NoCandidates({ cause }) {
   const isCausedByFilter = cause !== "categories";
 
   return (
-    <EmptyState
+    <MessageCard
       title={t("roulette.emptyTitle")}
       message={t(`roulette.emptyCauses.${cause}`)}
     >
       <Button
         variant={isCausedByFilter ? "secondary" : "plain"}
         label={t("filters.reset")}
-        onPress={() => updateSettings({ filters: DEFAULT_FILTERS })}
+        onPress={() => updateSettings({ filters: DEFAULT_SPIN_FILTERS })}
       />
       {CAUSES_IN_CATEGORIES.includes(cause) && (
         <Button
@@ -31,6 +31,6 @@ export function NoCandidates({ cause }) {
           onPress={() => navigation.navigate("categories")}
         />
       )}
-    </EmptyState>
+    </MessageCard>
   );
 }

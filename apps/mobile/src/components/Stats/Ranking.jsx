@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { EmojiDisc } from "@/components/common/EmojiDisc";
-import { ProgressBar } from "@/components/common/ProgressBar";
+import { FractionBar } from "@/components/common/FractionBar";
 import { spacing } from "@/theme/tokens";
 
 /** `rows` holds { key, emoji?, label, count }, highest count first. */
@@ -22,7 +22,7 @@ export function Ranking({ title, rows, emptyMessage, rowTestID }) {
                 {count}
               </AppText>
             </View>
-            <ProgressBar fraction={count / rows[0].count} />
+            <FractionBar fraction={count / rows[0].count} />
           </View>
         </View>
       ))}

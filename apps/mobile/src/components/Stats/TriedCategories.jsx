@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { ProgressBar } from "@/components/common/ProgressBar";
+import { FractionBar } from "@/components/common/FractionBar";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
 import { useCategories } from "@/hooks/useCategories";
@@ -31,7 +31,7 @@ export function TriedCategories({ triedCategoryIds }) {
     <Card
       title={t("stats.tried", { number: triedCount, total: categories.length })}
     >
-      <ProgressBar fraction={triedCount / categories.length} />
+      <FractionBar fraction={triedCount / categories.length} />
       {untriedCategories.length > 0 && (
         <Button
           variant="secondary"

@@ -15,7 +15,7 @@ const TONES_BY_VARIANT = {
 export function Button({
   label,
   variant = "primary",
-  icon: Icon,
+
   isBusy = false,
   disabled = false,
   style,
@@ -36,7 +36,7 @@ export function Button({
       {isPrimary && <Gradient style={[StyleSheet.absoluteFill, styles.fill]} />}
       <View style={styles.content}>
         {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
-        {Icon && !isBusy && <Icon size={20} color={colors[tone]} />}
+
         <AppText
           variant={isPrimary ? "action" : "label"}
           tone={tone}

@@ -1,6 +1,6 @@
 import { Component } from "react";
 import { Page } from "./Page";
-import { ErrorState } from "./QueryContent";
+import { RetryCard } from "./QueryContent";
 
 export class ErrorBoundary extends Component {
   state = { hasError: false };
@@ -13,7 +13,7 @@ export class ErrorBoundary extends Component {
     if (!this.state.hasError) return this.props.children;
     return (
       <Page hasBackButton={this.props.hasBackButton}>
-        <ErrorState onRetry={() => this.setState({ hasError: false })} />
+        <RetryCard onRetry={() => this.setState({ hasError: false })} />
       </Page>
     );
   }

@@ -6,7 +6,7 @@ import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
 export function Input({ hasError = false, style, ...inputProps }) {
-  const styles = useInputStyles();
+  const styles = useStyles();
   const { colors } = useTheme();
   return (
     <TextInput
@@ -27,7 +27,7 @@ export function InputButton({
   hasError,
   onPress,
 }) {
-  const styles = useInputStyles();
+  const styles = useStyles();
   const { colors } = useTheme();
   return (
     <Touchable
@@ -46,7 +46,7 @@ export function InputButton({
 // lineHeight misaligns the text of a single-line input on iOS.
 const { fontFamily, fontSize, fontWeight } = typography.body;
 
-export const useInputStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     fontFamily,
     fontSize,

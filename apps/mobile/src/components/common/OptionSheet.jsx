@@ -42,20 +42,22 @@ export function OptionSheet({ title, options, value, onChange, children }) {
   return (
     <>
       {children(openSheet, selectedOption)}
-      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={title}>
-          {options.map((option) => (
-            <RadioRow
-              key={String(option.value)}
-              emoji={option.emoji}
-              label={option.label}
-              detail={option.detail}
-              isSelected={option === selectedOption}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {isOpen && (
+        <Sheet isOpen title={title} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={title}>
+            {options.map((option) => (
+              <RadioRow
+                key={String(option.value)}
+                emoji={option.emoji}
+                label={option.label}
+                detail={option.detail}
+                isSelected={option === selectedOption}
+                onPress={() => selectOption(option)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -10,7 +10,7 @@ export function createLazyComponent(
 ) {
   let loadedState = {};
 
-  async function preload() {
+  async function loadComponent() {
     loadedState = { Component: (await loadModule())[exportName] };
     return loadedState;
   }
@@ -19,7 +19,9 @@ export function createLazyComponent(
     const [{ Component, error }, setState] = useState(loadedState);
     useEffect(() => {
       if (Component) return;
-      preload().then(setState, (loadError) => setState({ error: loadError }));
+      loadComponent().then(setState, (loadError) =>
+        setState({ error: loadError }),
+      );
     }, [Component]);
 
     if (error) throw error;
@@ -27,6 +29,6 @@ export function createLazyComponent(
     return Fallback ? <Fallback {...props} /> : null;
   }
 
-  LazyComponent.preload = preload;
+  LazyComponent.loadComponent = loadComponent;
   return LazyComponent;
 }

@@ -21,21 +21,21 @@ function hasSameContent(first, second) {
   );
 }
 
-function hasSamePhotos(firstPhotos, secondPhotos) {
-  return (
-    firstPhotos.length === secondPhotos.length &&
-    firstPhotos.every((photo, index) => isSamePhoto(photo, secondPhotos[index]))
+/** Whether Replace would drop a newer edit or a photo. Arguments as in findConflict. */
+export function hasLocalChanges(local, incoming) {
+  const hasNewerEdit =
+    local.record.updatedAt > incoming.record.updatedAt &&
+    !hasSameContent(local.record, incoming.record);
+  const hasExtraPhoto = local.photos.some(
+    (photo) => !incoming.photos.some((other) => isSamePhoto(photo, other)),
   );
+  return hasNewerEdit || hasExtraPhoto;
 }
 
 /** Each argument is { record, photos }. Returns null when they look the same. */
 export function findConflict(local, incoming) {
-  if (
-    hasSameContent(local.record, incoming.record) &&
-    hasSamePhotos(local.photos, incoming.photos)
-  ) {
-    return null;
-  }
+  // Photos need no choice, because a merge keeps those of both sides.
+  if (hasSameContent(local.record, incoming.record)) return null;
   const isIncomingNewer = incoming.record.updatedAt > local.record.updatedAt;
   return {
     recordId: local.record.id,

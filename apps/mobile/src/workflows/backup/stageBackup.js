@@ -1,7 +1,7 @@
 import { getRecordsById, listAllPhotos } from "@/db/backup/bulkQueries";
 import { listCategories } from "@/db/categories";
 import { countRecords } from "@/db/records";
-import { findConflict } from "@/utils/backup/conflicts";
+import { findConflict, hasLocalChanges } from "@/utils/backup/conflicts";
 import { planCategoryMerge } from "@/utils/backup/mergeCategories";
 import {
   groupPhotosByRecord,
@@ -14,13 +14,6 @@ import {
 import { fillStaging } from "./fillStaging";
 import { createStaging, discardStaging, forEachRecordBatch } from "./staging";
 
-function hasLocalChanges({ local, incoming }) {
-  return (
-    local.updatedAt > incoming.updatedAt ||
-    local.photoCount > incoming.photoCount
-  );
-}
-
 async function compareWithLocalData(database, staging, progress) {
   const { toLocalRecord } = planCategoryMerge(
     await listCategories(database),
@@ -31,6 +24,7 @@ async function compareWithLocalData(database, staging, progress) {
   const incomingGroups = groupPhotosByRecord(staging.photos);
   const conflicts = [];
   let sharedRecordCount = 0;
+  let preservedRecordCount = 0;
 
   await forEachRecordBatch(database, staging, async (records) => {
     const recordIds = records.map(({ id }) => id);
@@ -39,10 +33,13 @@ async function compareWithLocalData(database, staging, progress) {
     for (const record of records.map(toLocalRecord)) {
       const { id } = record;
       if (!localRecords.has(id)) continue;
-      const conflict = findConflict(
-        { record: localRecords.get(id), photos: localGroups.get(id) ?? [] },
-        { record, photos: incomingGroups.get(id) ?? [] },
-      );
+      const local = {
+        record: localRecords.get(id),
+        photos: localGroups.get(id) ?? [],
+      };
+      const incoming = { record, photos: incomingGroups.get(id) ?? [] };
+      if (!hasLocalChanges(local, incoming)) preservedRecordCount += 1;
+      const conflict = findConflict(local, incoming);
       if (conflict) conflicts.push(conflict);
     }
     await progress.yieldIfDue();
@@ -51,10 +48,7 @@ async function compareWithLocalData(database, staging, progress) {
   const { skippedPhotoCount } = planPhotoMerge(localPhotos, staging.photos);
   return {
     newRecordCount: staging.recordCount - sharedRecordCount,
-    lostRecordCount:
-      (await countRecords(database)) -
-      sharedRecordCount +
-      conflicts.filter(hasLocalChanges).length,
+    lostRecordCount: (await countRecords(database)) - preservedRecordCount,
     skippedPhotoCount,
     conflicts: conflicts.sort(
       (first, second) =>

@@ -9,8 +9,9 @@ import {
 import { listPhotoPaths } from "@/db/photos";
 import { getPortableSettings } from "@/utils/backup/format";
 import { createProgressTracker } from "@/utils/backup/progress";
-import { getThumbnailPath, PHOTO_DIRECTORY } from "@/utils/photos";
+import { PHOTO_DIRECTORY } from "@/utils/photos";
 import { DEFAULT_SETTINGS } from "@/utils/settings";
+import { deletePhotoAndThumbnail } from "@/workflows/photos";
 
 /** Invalidates any earlier staging. */
 export async function createStaging({ database, createId }) {
@@ -46,8 +47,7 @@ export async function deleteUnusedPhotos({ database, files }, paths) {
   const progress = createProgressTracker({});
   for (const path of paths) {
     if (usedPaths.has(path)) continue;
-    await files.deleteFile(getThumbnailPath(path));
-    await files.deleteFile(path);
+    await deletePhotoAndThumbnail(files, path);
     await progress.yieldIfDue();
   }
 }

@@ -4,7 +4,7 @@ import { radii } from "@/theme/tokens";
 import { Gradient } from "./Gradient";
 
 /** Without `label` the bar is decorative. */
-export function ProgressBar({ fraction, label, style }) {
+export function FractionBar({ fraction, label, style }) {
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (

@@ -5,7 +5,7 @@ import { Card } from "./Card";
 import { EmojiDisc } from "./EmojiDisc";
 
 /** `children` are the actions. */
-export function EmptyState({ emoji, title, message, children }) {
+export function MessageCard({ emoji, title, message, children }) {
   return (
     <Card style={styles.card}>
       {emoji ? (

@@ -30,6 +30,8 @@ function listCachedDocuments() {
   return new Directory(Paths.cache, "DocumentPicker").list();
 }
 
+beforeEach(() => documentPicker.deleteCopies());
+
 test("accepts every file type and disables the picker's blocking copy", async () => {
   await pickDocument("{}");
 

@@ -7,20 +7,16 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
-import { createLazyComponent } from "@/components/common/createLazyComponent";
 import { StartupGate } from "@/components/Root/StartupGate";
 import { createQueryClient } from "@/hooks/useStartup";
 import { ThemeContext } from "@/hooks/useTheme";
 import { darkTheme, lightTheme } from "@/theme/themes";
-
-const Navigator = createLazyComponent(() => import("./navigator"));
+import Navigator from "./navigator";
 
 /** Returns the root component of an app that runs on `deviceServices`. */
 export function createRoot(deviceServices) {
   const queryClient = createQueryClient(deviceServices);
   preventAutoHideAsync();
-  // The navigation modules are evaluated while the database opens.
-  Navigator.loadComponent();
 
   return function Root() {
     const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;

@@ -1,5 +1,5 @@
 import Camera from "lucide-react-native/icons/camera";
-import Crop from "lucide-react-native/icons/crop";
+import ImageIcon from "lucide-react-native/icons/image";
 import Images from "lucide-react-native/icons/images";
 import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
@@ -10,7 +10,7 @@ import { radii, spacing } from "@/theme/tokens";
 
 const PHOTO_SOURCES = [
   { source: "camera", Icon: Camera },
-  { source: "gallery", Icon: Crop },
+  { source: "gallery", Icon: ImageIcon },
   { source: "galleryMultiple", Icon: Images, testID: "photos-add-several" },
 ];
 

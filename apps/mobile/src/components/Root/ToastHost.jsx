@@ -60,6 +60,9 @@ export function ToastHost() {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toast: {
+    alignSelf: "center",
+    width: "92%",
+    maxWidth: sizes.contentWidth,
     backgroundColor: colors.surface,
     borderColor: colors.accent,
     borderRadius: radii.control,

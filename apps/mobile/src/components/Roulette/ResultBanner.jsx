@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 import { EmojiDisc } from "@/components/common/EmojiDisc";
 import { Gradient } from "@/components/common/Gradient";
@@ -6,6 +6,7 @@ import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { centeredContent } from "@/theme/tokens";
 import { getPolarPoint } from "@/utils/wheel";
 
+const SHORT_WINDOW_HEIGHT = 620;
 const GOLDEN_ANGLE = 137.5;
 
 // A stretched golden-angle spiral looks scattered without overlaps.
@@ -21,9 +22,10 @@ const CONFETTI_TRANSFORMS = Array.from({ length: 36 }, (_, index) => {
 export function ResultBanner({ emoji }) {
   const styles = useStyles();
   const { wheelSegments: palette } = useTheme().colors;
+  const height = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 92 : 132;
 
   return (
-    <Gradient style={styles.banner}>
+    <Gradient style={[styles.banner, { height }]}>
       <Animated.View
         entering={ZoomIn.duration(600)}
         style={styles.confettiLayer}
@@ -39,7 +41,7 @@ export function ResultBanner({ emoji }) {
         ))}
       </Animated.View>
       <Animated.View entering={ZoomIn.duration(320)}>
-        <EmojiDisc emoji={emoji} size={96} style={styles.disc} />
+        <EmojiDisc emoji={emoji} size={height * 0.73} style={styles.disc} />
       </Animated.View>
     </Gradient>
   );
@@ -48,7 +50,6 @@ export function ResultBanner({ emoji }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     ...centeredContent,
-    height: 132,
     marginTop: -20,
     marginHorizontal: -20,
     overflow: "hidden",

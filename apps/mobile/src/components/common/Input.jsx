@@ -1,18 +1,39 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useState } from "react";
 import { TextInput } from "react-native";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { radii, spacing, typography } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
-export function Input({ hasError = false, style, ...inputProps }) {
+export function Input({
+  hasError = false,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <TextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
-      style={[styles.box, hasError && styles.invalid, style]}
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        hasError && styles.invalid,
+        style,
+      ]}
+      onFocus={() => {
+        setIsFocused(true);
+        onFocus?.();
+      }}
+      onBlur={() => {
+        setIsFocused(false);
+        onBlur?.();
+      }}
       {...inputProps}
     />
   );
@@ -60,7 +81,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  invalid: { borderColor: colors.danger },
+  focused: {
+    outlineColor: colors.accent,
+    outlineOffset: -1,
+    outlineStyle: "solid",
+    outlineWidth: 2,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   button: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   buttonText: { flex: 1 },
 }));

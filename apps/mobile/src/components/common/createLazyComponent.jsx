@@ -15,7 +15,7 @@ export function createLazyComponent(
     return loadedState;
   }
 
-  function LazyComponent(props) {
+  return function LazyComponent(props) {
     const [{ Component, error }, setState] = useState(loadedState);
     useEffect(() => {
       if (Component) return;
@@ -27,8 +27,5 @@ export function createLazyComponent(
     if (error) throw error;
     if (Component) return <Component {...props} />;
     return Fallback ? <Fallback {...props} /> : null;
-  }
-
-  LazyComponent.loadComponent = loadComponent;
-  return LazyComponent;
+  };
 }

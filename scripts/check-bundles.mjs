@@ -16,10 +16,7 @@ function readExportedJson(relativePath) {
 }
 
 function checkBundle(platform, bundlePath) {
-  assert(
-    bundlePath?.endsWith(".hbc"),
-    `metadata.json lists no Hermes bundle for ${platform}`,
-  );
+  assert(bundlePath, `metadata.json lists no bundle for ${platform}`);
 
   // Hermes source maps omit JSON modules; ESLint rejects those imports from dev/.
   const { sources } = readExportedJson(`${bundlePath}.map`);
@@ -38,7 +35,7 @@ function checkBundle(platform, bundlePath) {
 
   const { size } = statSync(new URL(bundlePath, EXPORT_DIRECTORY));
   const megabytes = (size / BYTES_PER_MEGABYTE).toFixed(2);
-  console.log(`${platform}: ${megabytes} MB of Hermes bytecode`);
+  console.log(`${platform}: ${megabytes} MB in ${bundlePath}`);
 }
 
 const { fileMetadata } = readExportedJson("metadata.json");

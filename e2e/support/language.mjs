@@ -1,5 +1,5 @@
 import { getControl, openSettings, pressButton } from "./actions.mjs";
-import { loadMessages } from "./tour.mjs";
+import { loadMessages } from "./screenScenarios.mjs";
 
 const LANGUAGE_NAMES = { de: "Deutsch", ko: "한국어" };
 

@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ES_MODULE_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -41,6 +43,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     {

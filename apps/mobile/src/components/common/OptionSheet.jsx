@@ -1,7 +1,7 @@
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Row } from "./Row";
 import { Sheet } from "./Sheet";
@@ -13,6 +13,7 @@ export function RadioRow({ isSelected, ...rowProps }) {
     <Row
       role="radio"
       aria-checked={isSelected}
+      style={styles.row}
       trailing={
         <Icon size={22} color={isSelected ? colors.accent : colors.outline} />
       }
@@ -61,3 +62,7 @@ export function OptionSheet({ title, options, value, onChange, children }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: 47 },
+});

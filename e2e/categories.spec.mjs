@@ -33,8 +33,21 @@ async function expectGroupCounts(page, countsByGroup) {
   }
 }
 
+/** A row learns its width from onLayout, which fires in a timer after a frame. */
+function waitForLayoutEvents(page) {
+  return page.evaluate(async () => {
+    for (let frameCount = 0; frameCount < 3; frameCount += 1) {
+      await new Promise((resolve) =>
+        new ResizeObserver(resolve).observe(document.body),
+      );
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  });
+}
+
 async function swipeLeft(page, row) {
   await row.hover();
+  await waitForLayoutEvents(page);
   const { x, y, height } = await row.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + 20, y + height / 2, { steps: 8 });

@@ -4,7 +4,7 @@ import { runWithSystemUi } from "@/store/systemUiStore";
 import { useAction } from "./useAction";
 import { useSetting } from "./useSettings";
 import { useText } from "./useText";
-import { useToast } from "./useToast";
+import { showError } from "./toasts";
 
 async function writeBackup(services, language) {
   const abortController = new AbortController();
@@ -28,7 +28,6 @@ function cancelExport() {
 /** `progress` is null, or a fraction while the file is written. */
 export function useBackupExport() {
   const { t, language } = useText();
-  const { showError } = useToast();
   const lastExportAt = useSetting("lastExportAt");
   const progress = useStore(exportStore, (state) => state.progress);
 

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  useLaunchRecovery,
-  useNotificationTaps,
-  useRecordCompletion,
-} from "@/hooks/useMaintenance";
+import { useLaunchRecovery } from "@/hooks/useLaunchRecovery";
+import { useNotificationTaps } from "@/hooks/useNotificationTaps";
+import { useRecordCompletion } from "@/hooks/useRecordCompletion";
 import { useReminderSync } from "@/hooks/useReminderSync";
 import { ToastHost } from "./ToastHost";
 

@@ -4,7 +4,7 @@ import { toast, Toaster } from "sonner-native";
 import { Button } from "@/components/common/Button";
 import { useText } from "@/hooks/useText";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { useToastRequests } from "@/hooks/useToast";
+import { useToastRequests } from "@/hooks/toasts";
 import { radii, sizes, typography } from "@/theme/tokens";
 
 const SUCCESS_DURATION_MS = 2000;

@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+import { requestToast, subscribeToToasts } from "@/store/toastStore";
+
+export function showSuccess(message) {
+  requestToast({ type: "success", message });
+}
+
+export function showError(message, onRetry) {
+  requestToast({ type: "error", message, onRetry });
+}
+
+export function dismissError(message) {
+  requestToast({ type: "dismiss", message });
+}
+
+export function useToastRequests(listener) {
+  useEffect(() => subscribeToToasts(listener), [listener]);
+}

@@ -10,6 +10,7 @@ import {
 import { act, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { files } from "@/services/files";
 import { describePlatform, native } from "../services/nativeModules";
 import { storeHistory, storeProfile } from "./storedData";
 
@@ -67,6 +68,20 @@ test.each([/^Budget/, /^Time of day/])(
     expect(screen.getByRole("button", { name })).toBeDisabled();
   },
 );
+
+test("a file that Erase cannot delete is reported on the welcome screen", async () => {
+  await storeHistory();
+  await launchApp();
+  await openScreen("couple", "Settings", "Erase all data", "Erase all data");
+  jest.spyOn(files, "clearCaches").mockRejectedValueOnce(new Error("EIO"));
+
+  await pressControl("Erase everything");
+
+  expect(screen.getByText("Get started")).toBeOnTheScreen();
+  expect(screen.getByText(/^Some files couldn't be deleted/)).toBeOnTheScreen();
+  expect(console.warn).toHaveBeenCalledWith(new Error("EIO"));
+  console.warn.mockClear();
+});
 
 describe("with the app lock on", () => {
   beforeEach(async () => {

@@ -1,6 +1,7 @@
 import { upsertDraft } from "@/db/drafts";
 import { replaceCachedWeather } from "@/db/weather";
 import { DEFAULT_SETTINGS } from "@/utils/settings";
+import { deleteTemporaryData } from "@/workflows/cleanup";
 import { eraseAllData } from "@/workflows/erase";
 import { completeOnboarding } from "@/workflows/onboarding";
 import {
@@ -69,10 +70,30 @@ test("photos, thumbnails, exports and caches are deleted", async () => {
   expect([...services.files.contents.keys()]).toEqual([]);
 });
 
-test("settings are reset even when a file cannot be deleted", async () => {
-  services.files.clearCaches = () => Promise.reject(new Error("I/O error"));
-  await expect(eraseAllData(services)).rejects.toThrow("I/O error");
-  expect(services.settingsStore.getState()).toEqual(DEFAULT_SETTINGS);
+describe("when the caches cannot be cleared", () => {
+  const error = new Error("I/O error");
+
+  beforeEach(() => {
+    jest.spyOn(services.files, "clearCaches").mockRejectedValueOnce(error);
+  });
+
+  test("the error is returned", async () => {
+    expect(await eraseAllData(services)).toEqual({ fileErrors: [error] });
+  });
+
+  test("settings are reset", async () => {
+    await eraseAllData(services);
+    expect(services.settingsStore.getState()).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test("the next launch clears them", async () => {
+    await eraseAllData(services);
+    await deleteTemporaryData({
+      ...services,
+      documentPicker: { deleteCopies: jest.fn() },
+    });
+    expect(services.files.clearCaches).toHaveBeenCalledTimes(2);
+  });
 });
 
 test("a later onboarding survives a relaunch", async () => {

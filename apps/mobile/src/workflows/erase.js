@@ -6,22 +6,27 @@ import { PHOTO_DIRECTORY, THUMBNAIL_DIRECTORY } from "@/utils/photos";
 import { DEFAULT_SETTINGS } from "@/utils/settings";
 import { applyPendingSettings } from "./pendingSettings";
 
-/** Safe to repeat after a failure. */
+async function deleteAllFiles(files) {
+  const results = await Promise.allSettled([
+    files.deleteDirectory(PHOTO_DIRECTORY),
+    files.deleteDirectory(THUMBNAIL_DIRECTORY),
+    files.deleteDirectory(EXPORT_DIRECTORY),
+    files.clearCaches(),
+  ]);
+  return results
+    .filter(({ status }) => status === "rejected")
+    .map(({ reason }) => reason);
+}
+
+/** Returns { fileErrors }. The next launch deletes the files that remain. */
 export async function eraseAllData(services) {
-  const { database, files } = services;
-  await database.runTransaction(async (transaction) => {
+  await services.database.runTransaction(async (transaction) => {
     await clearDataTables(transaction);
     await resetStagedRecords(transaction);
     await insertPendingSettings(transaction, DEFAULT_SETTINGS);
   });
 
-  try {
-    await files.deleteDirectory(PHOTO_DIRECTORY);
-    await files.deleteDirectory(THUMBNAIL_DIRECTORY);
-    await files.deleteDirectory(EXPORT_DIRECTORY);
-    await files.clearCaches();
-  } finally {
-    // The profile is gone, so isOnboarded must be reset even if a file remains.
-    await applyPendingSettings(services);
-  }
+  const fileErrors = await deleteAllFiles(services.files);
+  await applyPendingSettings(services);
+  return { fileErrors };
 }

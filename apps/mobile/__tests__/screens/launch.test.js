@@ -9,6 +9,7 @@ import {
 } from "./app";
 import { screen } from "@testing-library/react-native";
 import { openDatabaseAsync } from "expo-sqlite";
+import { scheduler } from "@/services/scheduler";
 import { describePlatform, native } from "../services/nativeModules";
 import { openSqliteConnection } from "../support/sqliteConnection";
 import { createCachedImage, setLaunchNotification } from "./device";
@@ -61,6 +62,15 @@ test("a launch with stored reminders requests no notification permission", async
 
   expect(native.notificationPermissions.getPermissionsAsync).toHaveBeenCalled();
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("a launch syncs the reminders once", async () => {
+  await storeHistory();
+  const listPending = jest.spyOn(scheduler, "listPending");
+
+  await launchApp();
+
+  expect(listPending).toHaveBeenCalledTimes(1);
 });
 
 describe("a database that fails to open", () => {

@@ -5,13 +5,17 @@ import { useServices } from "./useServices";
 import { useSetting } from "./useSettings";
 import { useText } from "./useText";
 
-/** Returns "granted", "denied", "undetermined", or undefined while it loads. */
-export function useNotificationPermission() {
+export function usePermissionQuery() {
   const { scheduler } = useServices();
   return useQuery({
     queryKey: ["permission"],
     queryFn: () => scheduler.getPermission(),
-  }).data;
+  });
+}
+
+/** Returns "granted", "denied", "undetermined", or undefined while it loads. */
+export function useNotificationPermission() {
+  return usePermissionQuery().data;
 }
 
 function requestPermission(scheduler, t) {

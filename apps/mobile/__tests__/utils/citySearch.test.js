@@ -63,6 +63,10 @@ describe("ranking", () => {
     expect(findNames("shen").slice(0, 2)).toEqual(["Shenzhen", "Shenyang"]);
   });
 
+  test("puts the shown names before prefixes in other languages", () => {
+    expect(findNames("san").filter((name) => !/san/i.test(name))).toEqual([]);
+  });
+
   test("puts a later word after the prefixes", () => {
     const names = findNames("yor");
     expect(names).toContain("York");

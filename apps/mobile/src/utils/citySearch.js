@@ -4,36 +4,45 @@ import { getCityKey, splitCityWords } from "./cityKeys";
 export { createCityIndex } from "./cityIndex";
 
 const MAX_RESULTS = 12;
+const MAX_CANDIDATES = 2 * MAX_RESULTS;
 const MAX_AREA_WORDS = 2;
 const COMMA = /[,，、]/;
 
-/** Lines are sorted by population, so a scan can stop at MAX_RESULTS. */
-function collectRowIndexes(index, scans, areaKeys) {
+/** Lines are sorted by population, so a scan can stop at MAX_CANDIDATES. */
+function collectRowIndexes(index, { keyLists, pattern, areaKeys }) {
   const rowIndexes = new Set();
-  for (const [keys, pattern] of scans) {
+  for (const keys of keyLists) {
     for (const rowIndex of findRowIndexes(keys, pattern)) {
       if (areaKeys.every((areaKey) => isInArea(index, rowIndex, areaKey))) {
         rowIndexes.add(rowIndex);
       }
-      if (rowIndexes.size === MAX_RESULTS) return [...rowIndexes];
+      if (rowIndexes.size === MAX_CANDIDATES) return [...rowIndexes];
     }
   }
   return [...rowIndexes];
 }
 
-function matchTerms(index, { cityKey, areaKeys }) {
-  const prefixPattern = `\t${cityKey}`;
-  const exactPattern = `\t${cityKey}\t`;
-  const scans = [
-    [index.nameKeys, exactPattern],
-    [index.aliasKeys, exactPattern],
-    [index.nameKeys, prefixPattern],
-    [index.wordKeys, prefixPattern],
-  ];
-  const rowIndexes = collectRowIndexes(index, scans, areaKeys);
-  if (rowIndexes.length > 0) return rowIndexes;
-  // Prefixes of nicknames and former names would look unrelated in a list.
-  return collectRowIndexes(index, [[index.aliasKeys, prefixPattern]], areaKeys);
+function matchTerms(index, { cityKey, areaKeys }, language) {
+  function findCities(pattern, ...keyLists) {
+    return collectRowIndexes(index, { keyLists, pattern, areaKeys }).map(
+      (rowIndex) => readCity(index, rowIndex, language),
+    );
+  }
+
+  const prefix = `\t${cityKey}`;
+  const exactMatches = findCities(
+    `${prefix}\t`,
+    index.nameKeys,
+    index.aliasKeys,
+  );
+  const prefixMatches = findCities(prefix, index.nameKeys, index.wordKeys);
+  // A match in another language's name, like Shantou for "san", looks unrelated.
+  const visibleMatches = prefixMatches.filter(({ name }) =>
+    getCityKey(name).includes(cityKey),
+  );
+  const cities = [...exactMatches, ...visibleMatches, ...prefixMatches];
+  // So do prefixes of nicknames and former names.
+  return cities.length > 0 ? cities : findCities(prefix, index.aliasKeys);
 }
 
 /**
@@ -64,10 +73,10 @@ function parseQuery(query) {
 /** Ranks exact matches, then prefixes, then later words, each by population. */
 export function searchCities(index, query, language) {
   for (const terms of parseQuery(query)) {
-    const rowIndexes = matchTerms(index, terms);
-    if (rowIndexes.length > 0) {
-      return rowIndexes.map((rowIndex) => readCity(index, rowIndex, language));
-    }
+    const cities = matchTerms(index, terms, language);
+    const citiesById = new Map(cities.map((city) => [city.id, city]));
+    if (cities.length > 0)
+      return [...citiesById.values()].slice(0, MAX_RESULTS);
   }
   return [];
 }

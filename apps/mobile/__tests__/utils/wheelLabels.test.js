@@ -1,5 +1,15 @@
 import { getLabelLayout } from "@/utils/wheelLabels";
 
+test("a nine-letter name fits a wide segment on the smallest phone", () => {
+  const segment = {
+    startAngle: 0,
+    endAngle: 40,
+    category: { label: "Cocktails" },
+  };
+  const layout = getLabelLayout(segment, 0, { radius: 111, hubRadius: 27 });
+  expect(layout.nameFontSize).toBeGreaterThanOrEqual(9);
+});
+
 // Each width is the sum of Nunito Bold's advance widths, in font sizes.
 test.each([
   ["Am Wasser", 5.46],

@@ -153,7 +153,7 @@ test("merging twice equals merging once", async ({ page }) => {
   }
 
   const mergedOnce = await mergeAndExport("Adds 1 new date.");
-  const mergedTwice = await mergeAndExport("Adds 0 new dates.");
+  const mergedTwice = await mergeAndExport("No new dates.");
 
   expectSameData(mergedTwice, mergedOnce);
   await expectStoredPhotoCount(page, 3);

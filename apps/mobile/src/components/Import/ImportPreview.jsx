@@ -84,7 +84,11 @@ export function ImportPreview({ preview }) {
         <RowGroup>
           <Row
             label={t("import.merge")}
-            detail={t("import.mergeDetail", { count: newRecordCount })}
+            detail={
+              newRecordCount > 0
+                ? t("import.mergeDetail", { count: newRecordCount })
+                : t("import.mergeDetailNoNewDates")
+            }
           />
           <Row label={t("import.replace")} detail={t("import.replaceDetail")} />
         </RowGroup>

@@ -56,6 +56,18 @@ test("a category row disables its tap gesture after the swipe action", async () 
   expect(tapDetector.props.gesture.config.enabled).toBe(false);
 });
 
+test("leaving Categories dismisses the toast of a moved category", async () => {
+  await storeProfile();
+  await launchApp();
+  await openScreen("categories");
+  await pressControl("Favorite: Cinema", "checkbox");
+  expect(screen.getByText("Cinema → Favorites")).toBeOnTheScreen();
+
+  await openScreen("roulette");
+
+  expect(screen.queryByText("Cinema → Favorites")).toBeNull();
+});
+
 // iOS would not present the result while a sheet is open.
 test.each([/^Budget/, /^Time of day/])(
   "the %s filter is disabled during a spin",

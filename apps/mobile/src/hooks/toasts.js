@@ -5,12 +5,16 @@ export function showSuccess(message) {
   requestToast({ type: "success", message });
 }
 
+export function dismissSuccess() {
+  requestToast({ type: "dismissSuccess" });
+}
+
 export function showError(message, onRetry) {
   requestToast({ type: "error", message, onRetry });
 }
 
 export function dismissError(message) {
-  requestToast({ type: "dismiss", message });
+  requestToast({ type: "dismissError", message });
 }
 
 export function useToastRequests(listener) {

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 // Requests wait here, because the toast host loads after the first screen.
 const toastStore = createStore(() => ({ requests: [] }));
 
-/** `request` is { type: "success" | "error" | "dismiss", message, onRetry? }. */
+/** `request` is { type, message?, onRetry? }; hooks/toasts.js lists the types. */
 export function requestToast(request) {
   toastStore.setState(({ requests }) => ({ requests: [...requests, request] }));
 }

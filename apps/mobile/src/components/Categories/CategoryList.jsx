@@ -1,3 +1,5 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { View } from "react-native";
 import { ItemList } from "@/components/common/ItemList";
 import { SectionHeading } from "@/components/common/RowGroup";
@@ -5,7 +7,7 @@ import { Tag } from "@/components/common/Tag";
 import { useCategories, useChangeCategory } from "@/hooks/useCategories";
 import { useText } from "@/hooks/useText";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { showSuccess } from "@/hooks/toasts";
+import { dismissSuccess, showSuccess } from "@/hooks/toasts";
 import { radii, spacing } from "@/theme/tokens";
 import { getCategoryGroup, groupCategories } from "@/utils/categories";
 import { CategoryRow } from "./CategoryRow";
@@ -56,6 +58,9 @@ export function CategoryList() {
     const groupName = t(`categories.groups.${getCategoryGroup(category)}`);
     showSuccess(`${category.label} → ${groupName}`);
   });
+
+  // The toast would cover the next screen's back button.
+  useFocusEffect(useCallback(() => dismissSuccess, []));
 
   function renderItem({ item }) {
     if (item.type === "heading")

@@ -5,10 +5,12 @@ import { Button } from "@/components/common/Button";
 import { useText } from "@/hooks/useText";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { useToastRequests } from "@/hooks/toasts";
-import { radii, sizes, typography } from "@/theme/tokens";
+import { radii, sizes, spacing, typography } from "@/theme/tokens";
 
 const SUCCESS_DURATION_MS = 2000;
 const ERROR_DURATION_MS = 10_000;
+const SUCCESS_TOAST_ID = "success";
+const HEADER_TOASTER_ID = "header";
 const TOAST_ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 
 function RetryButton({ toastId, onRetry }) {
@@ -31,7 +33,11 @@ function RetryButton({ toastId, onRetry }) {
 // A toast replaces one with the same id, so repeats never stack.
 function handleRequest({ type, message, onRetry }) {
   if (type === "success") {
-    toast.success(message, { id: "success", duration: SUCCESS_DURATION_MS });
+    toast.success(message, {
+      id: SUCCESS_TOAST_ID,
+      toasterId: HEADER_TOASTER_ID,
+      duration: SUCCESS_DURATION_MS,
+    });
   } else if (type === "error") {
     toast.error(message, {
       id: message,
@@ -39,7 +45,7 @@ function handleRequest({ type, message, onRetry }) {
       action: onRetry && <RetryButton toastId={message} onRetry={onRetry} />,
     });
   } else {
-    toast.dismiss(message);
+    toast.dismiss(type === "dismissSuccess" ? SUCCESS_TOAST_ID : message);
   }
 }
 
@@ -49,12 +55,24 @@ export function ToastHost() {
   useToastRequests(handleRequest);
 
   return (
-    <Toaster
-      animation={TOAST_ANIMATION}
-      // Below the page header, so that its buttons stay reachable.
-      offset={insets.top + sizes.header}
-      toastOptions={{ style: styles.toast, titleStyle: styles.title }}
-    />
+    <>
+      <Toaster
+        id={HEADER_TOASTER_ID}
+        animation={TOAST_ANIMATION}
+        // Over the page header, so that the row that has changed stays visible.
+        offset={insets.top + spacing.xs}
+        toastOptions={{
+          style: [styles.toast, styles.compactToast],
+          titleStyle: styles.title,
+        }}
+      />
+      <Toaster
+        animation={TOAST_ANIMATION}
+        // An error stays longer, so it must leave the header's buttons reachable.
+        offset={insets.top + sizes.header}
+        toastOptions={{ style: styles.toast, titleStyle: styles.title }}
+      />
+    </>
   );
 }
 
@@ -69,5 +87,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     boxShadow: shadows.raised,
   },
+  compactToast: { paddingVertical: spacing.md },
   title: { ...typography.smallLabel, color: colors.text },
 }));

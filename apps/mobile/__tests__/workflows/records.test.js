@@ -95,6 +95,20 @@ describe("saveRecord", () => {
     });
   });
 
+  test("keeps updatedAt when only a photo is added", async () => {
+    const recordId = await planCafeRecord(services);
+    jest.setSystemTime(new Date("2027-01-08T09:00:00Z"));
+    const photos = [await storeNewPhoto(services)];
+    await saveRecord(
+      services,
+      recordId,
+      buildFormValues({ status: "planned", photos }),
+    );
+    expect((await getRecord(database, recordId)).updatedAt).toBe(
+      "2027-01-07T12:00:00.000Z",
+    );
+  });
+
   test.each([
     ["builtin-cafe", "cafe.idea2"],
     ["builtin-hike", null],

@@ -1,4 +1,5 @@
 import { getWeekIndex } from "@/utils/days";
+import { applyRecordChanges } from "@/utils/records";
 import { foldText, getPlaceKey } from "@/utils/text";
 import { upsertRows } from "./rows";
 
@@ -50,8 +51,7 @@ export function upsertRecords(transaction, records) {
 
 export async function updateRecord(transaction, recordId, changes) {
   const record = await getRecord(transaction, recordId);
-  const updatedAt = new Date().toISOString();
-  await upsertRecords(transaction, [{ ...record, ...changes, updatedAt }]);
+  await upsertRecords(transaction, [applyRecordChanges(record, changes)]);
 }
 
 export function deleteRecordRow(transaction, recordId) {

@@ -3,6 +3,7 @@ import { listRecordPhotos, replaceRecordPhotos } from "@/db/photos";
 import { deleteRecordRow, getRecord, upsertRecords } from "@/db/records";
 import { toDay } from "@/utils/days";
 import { excludePhotos } from "@/utils/photos";
+import { applyRecordChanges, getIdeaKeyForCategory } from "@/utils/records";
 import { deletePhotoFiles } from "./photos";
 
 function createRecord({ createId }, fields) {
@@ -59,14 +60,11 @@ export async function saveRecord(services, recordId, { photos, ...fields }) {
       const savedPhotos = await listRecordPhotos(transaction, record.id);
 
       await upsertRecords(transaction, [
-        {
-          ...record,
+        applyRecordChanges(record, {
           ...fields,
           placeName: fields.placeName || null,
-          ideaKey:
-            fields.categoryId === record.categoryId ? record.ideaKey : null,
-          updatedAt: new Date().toISOString(),
-        },
+          ideaKey: getIdeaKeyForCategory(record, fields.categoryId),
+        }),
       ]);
       await replaceRecordPhotos(transaction, record.id, photos);
       await deleteDraft(transaction, recordId);

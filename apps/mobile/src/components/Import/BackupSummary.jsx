@@ -20,13 +20,11 @@ export function BackupSummary({ preview }) {
       <AppText variant="title" role="heading" isCentered>
         {t("import.couple", { nameA, nameB })}
       </AppText>
-      {preview.exportedAt ? (
-        <AppText variant="small" tone="muted" isCentered>
-          {t("import.exportedOn", {
-            date: formatDay(toDay(new Date(preview.exportedAt))),
-          })}
-        </AppText>
-      ) : null}
+      <AppText variant="small" tone="muted" isCentered>
+        {t("import.exportedOn", {
+          date: formatDay(toDay(new Date(preview.exportedAt))),
+        })}
+      </AppText>
       <View style={styles.row}>
         <Tag label={t("units.dates", { count: preview.recordCount })} />
         <Tag label={t("units.photos", { count: preview.photoCount })} />

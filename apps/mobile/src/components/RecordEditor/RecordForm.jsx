@@ -8,6 +8,7 @@ import { useRecordForm } from "@/hooks/useRecordForm";
 import { useText } from "@/hooks/useText";
 import { getIdeaText } from "@/utils/ideas";
 import { MAX_LENGTHS } from "@/utils/model";
+import { getIdeaKeyForCategory } from "@/utils/records";
 import { CategoryField } from "./CategoryField";
 import { PhotosField } from "./PhotosField";
 import { PlaceField } from "./PlaceField";
@@ -19,9 +20,8 @@ export function RecordForm({ title, stored, initialValues }) {
   const editor = useRecordForm(stored, initialValues);
   const { form, categories, photoPicking } = editor;
   const { control } = form;
-  const { record } = stored;
   const categoryId = useWatch({ control, name: "categoryId" });
-  const ideaKey = categoryId === record?.categoryId ? record.ideaKey : null;
+  const ideaKey = getIdeaKeyForCategory(stored.record, categoryId);
 
   return (
     <EditorPage

@@ -1,25 +1,5 @@
+import { hasSameContent } from "../records";
 import { isSamePhoto } from "./mergePhotos";
-
-// categoryNameSnapshot is omitted: it follows the language of the saving phone.
-const VISIBLE_FIELDS = [
-  "categoryId",
-  "date",
-  "status",
-  "placeName",
-  "note",
-  "rating",
-  "ideaKey",
-];
-
-function toVisibleText(value) {
-  return String(value ?? "").trim();
-}
-
-function hasSameContent(first, second) {
-  return VISIBLE_FIELDS.every(
-    (field) => toVisibleText(first[field]) === toVisibleText(second[field]),
-  );
-}
 
 /** Whether Replace would drop a newer edit or a photo. Arguments as in findConflict. */
 export function hasLocalChanges(local, incoming) {
@@ -43,4 +23,21 @@ export function findConflict(local, incoming) {
     incoming: { ...incoming.record, photoCount: incoming.photos.length },
     preferred: isIncomingNewer ? "incoming" : "local",
   };
+}
+
+/**
+ * Returns the record that a merge must write, or null. Choosing the older version
+ * counts as an edit; otherwise the next merge would preselect the rejected one.
+ */
+export function resolveConflict(localRecord, incomingRecord, isIncomingChosen) {
+  const [chosen, rejected] = isIncomingChosen
+    ? [incomingRecord, localRecord]
+    : [localRecord, incomingRecord];
+  if (
+    chosen.updatedAt < rejected.updatedAt &&
+    !hasSameContent(chosen, rejected)
+  ) {
+    return { ...chosen, updatedAt: new Date().toISOString() };
+  }
+  return isIncomingChosen ? incomingRecord : null;
 }

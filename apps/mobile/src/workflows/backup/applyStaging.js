@@ -10,6 +10,7 @@ import { insertPendingSettings } from "@/db/pendingSettings";
 import { upsertPhotos } from "@/db/photos";
 import { upsertProfile } from "@/db/profile";
 import { upsertRecords } from "@/db/records";
+import { resolveConflict } from "@/utils/backup/conflicts";
 import { listNewAnniversaries } from "@/utils/backup/mergeAnniversaries";
 import { planCategoryMerge } from "@/utils/backup/mergeCategories";
 import { planPhotoMerge } from "@/utils/backup/mergePhotos";
@@ -50,10 +51,18 @@ export async function mergeStaging(transaction, staging, incomingRecordIds) {
   await forEachRecordBatch(transaction, staging, async (records) => {
     const recordIds = records.map(({ id }) => id);
     const localRecords = await getRecordsById(transaction, recordIds);
-    const acceptedRecords = records.filter(
-      ({ id }) => !localRecords.has(id) || chosenIds.has(id),
-    );
-    await upsertRecords(transaction, acceptedRecords.map(toLocalRecord));
+    const mergedRecords = records
+      .map(toLocalRecord)
+      .map((record) =>
+        localRecords.has(record.id)
+          ? resolveConflict(
+              localRecords.get(record.id),
+              record,
+              chosenIds.has(record.id),
+            )
+          : record,
+      );
+    await upsertRecords(transaction, mergedRecords.filter(Boolean));
   });
 
   const localPhotos = await listAllPhotos(transaction);

@@ -7,7 +7,7 @@ import {
   queryHeading,
   setAppState,
 } from "./app";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { files } from "@/services/files";
@@ -102,6 +102,20 @@ describe("with the app lock on", () => {
     getEnrolledLevelAsync.mockResolvedValue(1);
     authenticateAsync.mockResolvedValue({ success: true });
     await launchApp();
+  });
+
+  test("an export that finishes behind the lock is shared only after the unlock", async () => {
+    await openScreen("couple", "Settings");
+    authenticateAsync.mockResolvedValueOnce({ success: false });
+    fireEvent.press(screen.getByTestId("export-backup"));
+    await setAppState("background");
+    jest.setSystemTime(Date.now() + 120_000);
+    await setAppState("active");
+    expect(native.sharing.shareAsync).not.toHaveBeenCalled();
+
+    await pressControl("Unlock");
+
+    expect(native.sharing.shareAsync).toHaveBeenCalledTimes(1);
   });
 
   describePlatform("ios", () => {

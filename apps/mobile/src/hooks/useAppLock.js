@@ -88,9 +88,14 @@ export function useAppLock() {
     };
   }, [isEnabled, setSwitcherProtection]);
 
+  // Covering in the background hides the first frame after a return.
+  const isCovered = isLocked || isInBackground;
+  useEffect(() => {
+    systemUiStore.setState({ isAppCovered: isCovered });
+  }, [isCovered]);
+
   return {
-    // Covering in the background hides the first frame after a return.
-    isCovered: isLocked || isInBackground,
+    isCovered,
     isInactive,
     wasUnlocked,
     unlockApp: () => unlockApp(),

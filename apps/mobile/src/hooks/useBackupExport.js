@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 import { exportStore } from "@/store/exportStore";
-import { runWithSystemUi } from "@/store/systemUiStore";
+import { runWithSystemUi, waitUntilUncovered } from "@/store/systemUiStore";
 import { useAction } from "./useAction";
 import { useSetting } from "./useSettings";
 import { useText } from "./useText";
@@ -38,6 +38,7 @@ export function useBackupExport() {
       if (!backup) return;
 
       const uri = await files.getUri(backup.path);
+      await waitUntilUncovered();
       await runWithSystemUi(() =>
         sharing.shareFile(uri, {
           mimeType: "application/json",

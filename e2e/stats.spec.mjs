@@ -227,3 +227,15 @@ test("an untried category opens a planned date", async ({ page }) => {
   await expect(getControl(page, "button", "Category: 🧺 Picnic")).toBeVisible();
   await expect(getControl(page, "radio", "Planned")).toBeChecked();
 });
+
+test("a blacklisted category is not left to try", async ({ page }) => {
+  await launchWithData(page, { records: [buildRecord()] });
+  await openTab(page, "categories");
+  await pressRow(page, "Picnic");
+  await page.getByRole("switch", { name: "Blacklist" }).click();
+  await pressButton(page, "Save");
+
+  await openTab(page, "stats");
+
+  await expect(page.getByText("Tried 1 of 31")).toBeVisible();
+});

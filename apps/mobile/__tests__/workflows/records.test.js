@@ -194,6 +194,14 @@ describe("discardDraft", () => {
     await expectStoredPhotos(services, savedValues.photos);
   });
 
+  test("deletes no photo that another record holds", async () => {
+    const photos = [await storeNewPhoto(services)];
+    await saveRecord(services, null, buildFormValues({ photos }));
+    await saveDraft(services, { ...NEW_RECORD_DRAFT, values: { photos } });
+    await discardDraft(services, null);
+    await expectStoredPhotos(services, photos);
+  });
+
   test("deletes no other draft", async () => {
     const { recordId } = await createEditedRecord(services);
     await saveDraft(services, NEW_RECORD_DRAFT);

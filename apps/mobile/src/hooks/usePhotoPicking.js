@@ -7,7 +7,7 @@ import { useAction } from "./useAction";
 
 /**
  * Adds picked photos to the form's `photos`. `errorCode` is null, "denied",
- * "unreadable" or "storage".
+ * "interrupted", "unreadable" or "storage".
  */
 export function usePhotoPicking({
   form,
@@ -42,7 +42,9 @@ export function usePhotoPicking({
     await persistDraft({ isPickingPhotos: true });
     try {
       if (source === "pending") {
-        return (await photoPicker.getPendingUris()).slice(0, limit);
+        const pendingUris = await photoPicker.getPendingUris();
+        if (pendingUris.length === 0) setErrorCode("interrupted");
+        return pendingUris.slice(0, limit);
       }
       const { isDenied, uris } = await runWithSystemUi(() =>
         photoPicker.pickPhotos({ source, limit }),
@@ -58,6 +60,10 @@ export function usePhotoPicking({
     async perform(services, source) {
       setErrorCode(null);
       await addPhotos(services, await pickUris(services, source));
+      // The picker's copies still hold the location metadata.
+      await services.photoPicker
+        .deleteCopies()
+        .catch((error) => console.warn("deleteCopies failed", error));
     },
     errorKey: "errors.pickerFailed",
   });

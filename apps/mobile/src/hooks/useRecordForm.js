@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { getRecordCategory } from "@/utils/categories";
 import { toDay } from "@/utils/days";
 import { applyDraftValues, getDraftValues } from "@/utils/drafts";
@@ -53,6 +53,8 @@ export function useRecordForm(stored, initialValues) {
   const [savedValues] = useState(() => getSavedValues(stored, initialValues));
   // Null, or { current, total } while picked photos are stored.
   const [progress, setProgress] = useState(null);
+  // A ref, because iOS commits an autocorrection before the next render.
+  const isSavingRef = useRef(false);
 
   const discard = useAction({
     perform: discardDraft,
@@ -66,7 +68,7 @@ export function useRecordForm(stored, initialValues) {
     hasOtherChanges: hasRestoredDraft || progress !== null,
     invalidates: ["records"],
     onDiscard: () => discard.run(recordId),
-    save(_services, values) {
+    async save(_services, values) {
       const { label } = categories.find(({ id }) => id === values.categoryId);
       const fields = { ...values, categoryNameSnapshot: label };
       // A planned record may have become done while the form was open.
@@ -75,7 +77,13 @@ export function useRecordForm(stored, initialValues) {
         values.status === record.status &&
         values.date === record.date;
       if (keepsStoredStatus) delete fields.status;
-      return saveRecord(services, recordId, fields);
+      isSavingRef.current = true;
+      try {
+        await saveRecord(services, recordId, fields);
+      } catch (error) {
+        isSavingRef.current = false;
+        throw error;
+      }
     },
   });
   const { form } = editor;
@@ -84,7 +92,8 @@ export function useRecordForm(stored, initialValues) {
     const formValues = form.getValues();
     const changes = getDraftValues(savedValues, formValues);
     // A new record's defaults depend on the day and the screen that opened it.
-    const storesAllFields = !record && Object.keys(changes).length > 0;
+    const storesAllFields =
+      !record && (isPickingPhotos || Object.keys(changes).length > 0);
     const values = storesAllFields ? formValues : changes;
     try {
       await saveDraft(services, { recordId, values, isPickingPhotos });
@@ -95,7 +104,7 @@ export function useRecordForm(stored, initialValues) {
   }
 
   const handleChange = useEffectEvent(() => {
-    if (!editor.isSaving) persistDraft({ isPickingPhotos: false });
+    if (!isSavingRef.current) persistDraft({ isPickingPhotos: false });
   });
   useEffect(
     () =>

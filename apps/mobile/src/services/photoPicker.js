@@ -4,7 +4,9 @@
  *   cancelled. `source` "camera" and "gallery" give one cropped photo, and
  *   "galleryMultiple" gives at most `limit` uncropped ones.
  * - getPendingUris() -> the photos of a pick during which Android killed the app
+ * - deleteCopies() deletes the picked files, and those that Android's crop leaves
  */
+import { Directory, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -60,5 +62,10 @@ export const photoPicker = {
   async getPendingUris() {
     const result = await getPendingResultAsync();
     return result ? getUris(result) : [];
+  },
+
+  async deleteCopies() {
+    const directory = new Directory(Paths.cache, "ImagePicker");
+    if (directory.exists) directory.delete();
   },
 };

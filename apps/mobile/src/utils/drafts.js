@@ -9,18 +9,37 @@ export function getDraftValues(savedValues, formValues) {
         JSON.stringify(value) !== JSON.stringify(savedValues[field]),
     ),
   );
-  if (!draftValues.photos) return draftValues;
-  return {
-    ...draftValues,
-    removedPhotos: excludePhotos(savedValues.photos, formValues.photos),
-  };
+  if ("photos" in draftValues) {
+    draftValues.removedPhotos = excludePhotos(
+      savedValues.photos,
+      formValues.photos,
+    );
+  }
+  if ("note" in draftValues) draftValues.originalNote = savedValues.note;
+  // The saved record becomes done when its own date passes.
+  if ("date" in draftValues) draftValues.status = formValues.status;
+  return draftValues;
 }
 
 export function applyDraftValues(savedValues, draftValues) {
-  const { photos = [], removedPhotos = [], ...fields } = draftValues;
+  const {
+    photos = [],
+    removedPhotos = [],
+    originalNote = savedValues.note,
+    ...fields
+  } = draftValues;
   const newerPhotos = excludePhotos(savedValues.photos, [
     ...photos,
     ...removedPhotos,
   ]);
-  return { ...savedValues, ...fields, photos: [...photos, ...newerPhotos] };
+  const values = {
+    ...savedValues,
+    ...fields,
+    photos: [...photos, ...newerPhotos],
+  };
+
+  const hasNewerNote = ![originalNote, values.note].includes(savedValues.note);
+  if (hasNewerNote)
+    values.note = `${savedValues.note}\n\n${values.note}`.trim();
+  return values;
 }

@@ -37,16 +37,11 @@ export async function getThumbnailUri(services, photoPath) {
 export async function storePhoto(services, pickedUri) {
   const id = services.createId();
   const filePath = getPhotoPath(id);
-  try {
-    const size = await writeJpeg(services, pickedUri, filePath, PHOTO_ENCODING);
-    await getThumbnailUri(services, filePath);
-    return { id, filePath, ...size };
-  } finally {
-    // The picker's copy still holds the location metadata.
-    await services.files
-      .deleteTemporaryFile(pickedUri)
-      .catch((error) => console.warn("deleteTemporaryFile failed", error));
-  }
+  const size = await writeJpeg(services, pickedUri, filePath, PHOTO_ENCODING);
+  await getThumbnailUri(services, filePath).catch((error) =>
+    console.warn("getThumbnailUri failed; the first display will retry", error),
+  );
+  return { id, filePath, ...size };
 }
 
 export async function deletePhotoAndThumbnail(files, photoPath) {

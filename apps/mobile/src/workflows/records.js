@@ -1,5 +1,9 @@
 import { deleteDraft, listDrafts, upsertDraft } from "@/db/drafts";
-import { listRecordPhotos, replaceRecordPhotos } from "@/db/photos";
+import {
+  listPhotoPaths,
+  listRecordPhotos,
+  replaceRecordPhotos,
+} from "@/db/photos";
 import { deleteRecordRow, getRecord, upsertRecords } from "@/db/records";
 import { toDay } from "@/utils/days";
 import { excludePhotos } from "@/utils/photos";
@@ -120,9 +124,12 @@ export function saveDraft({ database }, draft) {
 export async function discardDraft(services, recordId) {
   const unsavedPhotos = await services.database.runTransaction(
     async (transaction) => {
-      const { photos, draft } = await loadRecord(transaction, recordId);
+      const draft = await findDraft(transaction, recordId);
+      const savedPaths = await listPhotoPaths(transaction);
       await deleteDraft(transaction, recordId);
-      return excludePhotos(draft?.values.photos ?? [], photos);
+      return (draft?.values.photos ?? []).filter(
+        ({ filePath }) => !savedPaths.includes(filePath),
+      );
     },
   );
   await deletePhotoFiles(services, unsavedPhotos);

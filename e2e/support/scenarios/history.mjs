@@ -1,0 +1,40 @@
+import { getControl, openTab, pressButton, pressRow } from "../actions.mjs";
+import { inspectDialog, LONG_TITLE } from "./shared.mjs";
+
+export async function visitHistoryScreens(scenario) {
+  const { page, text, inspectScreen } = scenario;
+  await page.goto("/?sample=60&photos");
+  await openTab(page, "stats");
+  await page.getByTestId("dates-total").waitFor();
+  await inspectScreen("stats");
+  await getControl(page, "button", text.stats.untried).scrollIntoViewIfNeeded();
+  await inspectScreen("stats-rankings");
+  await pressButton(page, text.stats.untried);
+  await inspectDialog(scenario, "untried-sheet");
+  await openTab(page, "history");
+  await page.getByTestId("record-card").first().waitFor();
+  await inspectScreen("history");
+  await pressRow(page, text.record.status);
+  await inspectDialog(scenario, "status-sheet");
+  await page.getByTestId("history-search").fill(LONG_TITLE);
+  await page.getByText(text.history.noMatchTitle).waitFor();
+  await inspectScreen("history-no-match");
+  await pressButton(page, text.filters.reset);
+  await page.getByTestId("record-card").first().click();
+  await page.getByTestId("record-edit").waitFor();
+  await inspectScreen("record-detail");
+  await page.getByTestId("gallery-photo").first().click();
+  await inspectDialog(scenario, "photo-viewer");
+  await getControl(page, "radio", text.status.planned).click();
+  await page.getByTestId("record-edit").click();
+  await getControl(page, "textbox", text.record.place).fill(LONG_TITLE);
+  await inspectScreen("record-photos");
+  await pressButton(page, text.common.back);
+  await inspectDialog(scenario, "discard", text.discard.cancel);
+  await page.reload();
+  await openTab(page, "history");
+  await page.getByText(text.feedback.title).waitFor();
+  await inspectScreen("history-prompts");
+  await pressButton(page, text.history.showCalendar);
+  await inspectScreen("history-calendar");
+}

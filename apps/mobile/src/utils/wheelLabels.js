@@ -1,35 +1,46 @@
+import { estimateTextWidth } from "./textWidth";
+
 // A segment of at least this angle and radius has room for larger labels.
 const WIDE_SEGMENT_RADIUS = 140;
 const WIDE_SEGMENT_DEGREES = 40;
 const MIN_EMOJI_SIZE = 11;
 const RIM_GAP = 3;
 const NAME_GAP = 3;
-const NAME_FONT_SIZES = [16, 14, 12, 11, 10, 9];
-// Estimated glyph widths, relative to the font size.
-const NARROW_GLYPHS = " fijlrt";
-const NARROW_GLYPH_WIDTH = 0.38;
-const LOWERCASE_GLYPH_WIDTH = 0.6;
-const UPPERCASE_GLYPH_WIDTH = 0.75;
-const FIRST_WIDE_CODE_POINT = 0x2600;
+const NAME_FONT_SIZES = [16, 14, 13, 12, 11, 10, 9];
+// The width that a segment needs at a name's inner end, relative to the font size.
+const MIN_WIDTHS_BY_LINE_COUNT = { 1: 0.85, 2: 2.1 };
 
-function estimateGlyphWidth(character) {
-  if (character.codePointAt(0) >= FIRST_WIDE_CODE_POINT) return 1;
-  if (NARROW_GLYPHS.includes(character)) return NARROW_GLYPH_WIDTH;
-  const isUppercase = character !== character.toLowerCase();
-  return isUppercase ? UPPERCASE_GLYPH_WIDTH : LOWERCASE_GLYPH_WIDTH;
+/** Lists `name` on one line, then on two at each of its spaces. */
+function listLineBreaks(name) {
+  const words = name.split(" ");
+  const twoLineOptions = words
+    .slice(1)
+    .map((_, index) => [
+      words.slice(0, index + 1).join(" "),
+      words.slice(index + 1).join(" "),
+    ]);
+  return [[name], ...twoLineOptions];
 }
 
-function estimateTextWidth(text, fontSize) {
-  let width = 0;
-  for (const character of text) {
-    width += fontSize * estimateGlyphWidth(character);
+/** Returns the largest { fontSize, lines } that fits between `start` and `end`. */
+function fitName(name, { start, end, radians, maxFontSize }) {
+  for (const fontSize of NAME_FONT_SIZES.filter(
+    (size) => size <= maxFontSize,
+  )) {
+    const lines = listLineBreaks(name).find((option) => {
+      const widths = option.map((line) => estimateTextWidth(line, fontSize));
+      const nameStart = end - Math.max(...widths);
+      const minWidth = fontSize * MIN_WIDTHS_BY_LINE_COUNT[option.length];
+      return nameStart >= start && nameStart * radians >= minWidth;
+    });
+    if (lines) return { fontSize, lines };
   }
-  return width;
+  return null;
 }
 
 /**
  * Lays out a segment's emoji and name along its middle radius. Distances are from
- * the wheel's center. `nameFontSize` is undefined when the name does not fit.
+ * the wheel's center. `name` is { fontSize, lines }, or null when it does not fit.
  */
 export function getLabelLayout(segment, segmentIndex, { radius, hubRadius }) {
   const degrees = segment.endAngle - segment.startAngle;
@@ -50,23 +61,14 @@ export function getLabelLayout(segment, segmentIndex, { radius, hubRadius }) {
     radius - RIM_GAP - emojiBoxSize * (1 + (segmentIndex % ringCount));
 
   const nameEnd = emojiStart - NAME_GAP;
-  const maxNameFontSize = Math.max(10, Math.ceil(emojiSize / 2));
-  const nameFontSize = NAME_FONT_SIZES.find((fontSize) => {
-    const nameStart =
-      nameEnd - estimateTextWidth(segment.category.label, fontSize);
-    return (
-      ringCount === 1 &&
-      fontSize <= maxNameFontSize &&
-      nameStart >= hubRadius + NAME_GAP &&
-      nameStart * radians >= fontSize * 0.85
-    );
-  });
-  return {
-    emojiSize,
-    emojiBoxSize,
-    emojiStart,
-    ringCount,
-    nameEnd,
-    nameFontSize,
-  };
+  const name =
+    ringCount === 1
+      ? fitName(segment.category.label, {
+          start: hubRadius + NAME_GAP,
+          end: nameEnd,
+          radians,
+          maxFontSize: Math.max(10, Math.min(emojiSize / 2 + 1, radius / 13)),
+        })
+      : null;
+  return { emojiSize, emojiBoxSize, emojiStart, ringCount, nameEnd, name };
 }

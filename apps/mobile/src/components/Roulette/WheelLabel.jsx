@@ -7,22 +7,16 @@ import { getLabelLayout } from "@/utils/wheelLabels";
 // Native text, because react-native-svg splits multi-code-point emojis on Android.
 export function WheelLabel({ segment, index, radius, hubRadius }) {
   const styles = useStyles();
-  const {
-    emojiSize,
-    emojiBoxSize,
-    emojiStart,
-    ringCount,
-    nameEnd,
-    nameFontSize,
-  } = getLabelLayout(segment, index, { radius, hubRadius });
+  const { emojiSize, emojiBoxSize, emojiStart, ringCount, nameEnd, name } =
+    getLabelLayout(segment, index, { radius, hubRadius });
   const angle = (segment.startAngle + segment.endAngle) / 2;
 
   /** Returns a box centered on the segment's middle radius, at `distance`. */
-  function getBoxStyle(distance, width, lineHeight) {
+  function getBoxStyle(distance, width, lineHeight, lineCount = 1) {
     const { x, y } = getPolarPoint(angle, distance);
     return {
       left: radius + x - width / 2,
-      top: radius + y - lineHeight / 2,
+      top: radius + y - (lineHeight * lineCount) / 2,
       width,
       lineHeight,
     };
@@ -46,20 +40,25 @@ export function WheelLabel({ segment, index, radius, hubRadius }) {
       >
         {segment.category.emoji}
       </Text>
-      {nameFontSize !== undefined && (
+      {name && (
         <Text
           allowFontScaling={false}
-          numberOfLines={1}
+          numberOfLines={name.lines.length}
           style={[
             styles.name,
-            getBoxStyle(nameEnd / 2, nameEnd, nameFontSize * 1.5),
+            getBoxStyle(
+              nameEnd / 2,
+              nameEnd,
+              name.fontSize * (name.lines.length === 1 ? 1.5 : 1.25),
+              name.lines.length,
+            ),
             {
-              fontSize: nameFontSize,
+              fontSize: name.fontSize,
               transform: [{ rotate: `${angle - 90}deg` }],
             },
           ]}
         >
-          {segment.category.label}
+          {name.lines.join("\n")}
         </Text>
       )}
     </>

@@ -6,11 +6,15 @@ import { Card } from "@/components/common/Card";
 import { MonthCalendar } from "@/components/common/MonthCalendar";
 import { Notice } from "@/components/common/Notice";
 import { useToday } from "@/hooks/useClock";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useRecordCountsByDay } from "@/hooks/useHistory";
 import { useText } from "@/hooks/useText";
 import { spacing } from "@/theme/tokens";
 import { getMonth } from "@/utils/days";
 import { RecordList } from "./RecordList";
+
+// Seven 44-point days need more than a small phone's content width.
+const MIN_CALENDAR_WIDTH = 320;
 
 export function CalendarView() {
   const { t, formatDay, formatMonth } = useText();
@@ -19,6 +23,7 @@ export function CalendarView() {
   const [filters, setFilters] = useState({ month: getMonth(today), day: null });
   const { month, day } = filters;
   const recordCounts = useRecordCountsByDay(month);
+  const isFullBleed = useContentWidth() < MIN_CALENDAR_WIDTH;
 
   function addRecordOnDay() {
     navigation.navigate("recordEditor", {
@@ -31,7 +36,7 @@ export function CalendarView() {
     <RecordList
       filters={filters}
       header={
-        <Card isFlush style={styles.card}>
+        <Card isFlush style={[styles.card, isFullBleed && styles.fullBleed]}>
           <MonthCalendar
             month={month}
             onMonthChange={(newMonth) =>
@@ -65,11 +70,11 @@ export function CalendarView() {
 }
 
 const styles = StyleSheet.create({
-  // Seven 44-point days need 320, more than a small phone's content width.
-  card: {
-    width: "100%",
-    minWidth: 320,
-    alignSelf: "center",
-    paddingVertical: spacing.sm,
+  card: { paddingVertical: spacing.sm },
+  fullBleed: {
+    marginHorizontal: -spacing.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
   },
 });

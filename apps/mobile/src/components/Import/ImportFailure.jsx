@@ -21,7 +21,7 @@ export function ImportFailure({ error }) {
       }
     >
       {isInvalid && error.location ? (
-        <AppText variant="smallLabel" isCentered selectable>
+        <AppText variant="caption" tone="muted" isCentered selectable>
           {error.location}
         </AppText>
       ) : null}

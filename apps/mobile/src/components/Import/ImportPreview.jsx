@@ -2,8 +2,7 @@ import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
-import { Row } from "@/components/common/Row";
-import { RowGroup } from "@/components/common/RowGroup";
+import { SectionHeading } from "@/components/common/RowGroup";
 import { useBackupCommit } from "@/hooks/useBackupImport";
 import { useProfile } from "@/hooks/useProfile";
 import { useText } from "@/hooks/useText";
@@ -81,17 +80,20 @@ export function ImportPreview({ preview }) {
         />
       )}
       {hasProfile && (
-        <RowGroup>
-          <Row
-            label={t("import.merge")}
-            detail={
+        <>
+          <SectionHeading
+            title={t("import.merge")}
+            description={
               newRecordCount > 0
                 ? t("import.mergeDetail", { count: newRecordCount })
                 : t("import.mergeDetailNoNewDates")
             }
           />
-          <Row label={t("import.replace")} detail={t("import.replaceDetail")} />
-        </RowGroup>
+          <SectionHeading
+            title={t("import.replace")}
+            description={t("import.replaceDetail")}
+          />
+        </>
       )}
     </Page>
   );

@@ -1,9 +1,11 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { Chip, ChipRow } from "@/components/common/Chip";
 import { TextField } from "@/components/common/TextField";
 import { usePlaceSuggestions } from "@/hooks/useHistory";
 import { useText } from "@/hooks/useText";
+import { spacing } from "@/theme/tokens";
 import { MAX_LENGTHS } from "@/utils/model";
 
 export function PlaceField({ form }) {
@@ -28,6 +30,7 @@ export function PlaceField({ form }) {
               key={placeName}
               icon={MapPin}
               label={placeName}
+              style={styles.suggestion}
               onPress={() =>
                 setValue("placeName", placeName, { shouldDirty: true })
               }
@@ -38,3 +41,7 @@ export function PlaceField({ form }) {
     </TextField>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestion: { flexGrow: 0, paddingHorizontal: spacing.md },
+});

@@ -2,24 +2,27 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { RatingStars } from "@/components/common/Rating";
 import { Tag } from "@/components/common/Tag";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useText } from "@/hooks/useText";
-import { centeredContent, spacing } from "@/theme/tokens";
+import { centeredContent, spacing, typography } from "@/theme/tokens";
 import { getCategoryTags } from "@/utils/categories";
+import { estimateTextWidth } from "@/utils/textWidth";
 
-const MAX_HERO_NAME_LENGTH = 12;
+// The dialog's padding, plus a margin for the heavier weight of a title.
+const NAME_INSET = 72;
 
 /** `lastRecord` is null for a category never done, undefined while unknown. */
 export function ResultSummary({ category, lastRecord }) {
   const { t, formatDay } = useText();
+  const nameWidth = estimateTextWidth(category.label, typography.hero.fontSize);
+  const maxNameWidth = useContentWidth() - NAME_INSET;
 
   return (
     <View style={styles.summary}>
       <AppText
         testID="result-name"
         role="heading"
-        variant={
-          category.label.length > MAX_HERO_NAME_LENGTH ? "title" : "hero"
-        }
+        variant={nameWidth > maxNameWidth ? "title" : "hero"}
         isCentered
       >
         {category.label}

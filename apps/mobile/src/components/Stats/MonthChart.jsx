@@ -2,19 +2,31 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useText } from "@/hooks/useText";
 import { useTheme } from "@/hooks/useTheme";
+import { spacing, typography } from "@/theme/tokens";
+import { estimateTextWidth } from "@/utils/textWidth";
 
 const PLOT_HEIGHT = 132;
 const VALUE_LABEL_HEIGHT = 18;
 const EMPTY_BAR_HEIGHT = 4;
 const BAR_WIDTH_RATIO = 0.66;
+const MIN_LABEL_GAP = 2;
 
 export function MonthChart({ months }) {
   const { t, formatMonth } = useText();
   const { colors } = useTheme();
   const maxCount = Math.max(1, ...months.map(({ count }) => count));
   const columnPercent = 100 / months.length;
+
+  const columnWidth = (useContentWidth() - 2 * spacing.lg) / months.length;
+  const labels = months.map(({ month }) => formatMonth(month, "shortMonth"));
+  const areLabelsSlanted = labels.some(
+    (label) =>
+      estimateTextWidth(label, typography.tab.fontSize) + MIN_LABEL_GAP >
+      columnWidth,
+  );
 
   function getBarTop(count) {
     const barHeight = ((PLOT_HEIGHT - VALUE_LABEL_HEIGHT) * count) / maxCount;
@@ -48,13 +60,13 @@ export function MonthChart({ months }) {
             />
           ))}
         </Svg>
-        {months.map(({ month, count }) => (
+        {months.map(({ month, count }, index) => (
           <View
             key={month}
             accessible
             role="img"
             aria-label={`${formatMonth(month)}: ${t("units.dates", { count })}`}
-            style={styles.column}
+            style={[styles.column, areLabelsSlanted && styles.tallColumn]}
           >
             <AppText
               variant="tab"
@@ -70,9 +82,12 @@ export function MonthChart({ months }) {
               variant="tab"
               tone="muted"
               allowFontScaling={false}
-              style={[styles.label, styles.monthLabel]}
+              style={[
+                styles.label,
+                areLabelsSlanted ? styles.slantedLabel : styles.monthLabel,
+              ]}
             >
-              {formatMonth(month, "shortMonth")}
+              {labels[index]}
             </AppText>
           </View>
         ))}
@@ -83,8 +98,9 @@ export function MonthChart({ months }) {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
-  column: { flex: 1, alignItems: "center", height: PLOT_HEIGHT + 42 },
+  column: { flex: 1, alignItems: "center", height: PLOT_HEIGHT + 22 },
+  tallColumn: { height: PLOT_HEIGHT + 42 },
   label: { position: "absolute", width: 54, textAlign: "center" },
-  // Slanted, because twelve month names do not fit side by side on a phone.
-  monthLabel: { top: PLOT_HEIGHT + 17, transform: [{ rotate: "-55deg" }] },
+  monthLabel: { top: PLOT_HEIGHT + 6 },
+  slantedLabel: { top: PLOT_HEIGHT + 17, transform: [{ rotate: "-55deg" }] },
 });

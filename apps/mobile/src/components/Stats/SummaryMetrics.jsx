@@ -18,7 +18,7 @@ function MetricCard({ emoji, value, label, testID }) {
         >
           {value}
         </AppText>
-        <EmojiDisc emoji={emoji} size={34} />
+        <EmojiDisc emoji={emoji} size={30} />
       </View>
       <AppText variant="smallLabel" tone="muted">
         {label}

@@ -27,9 +27,9 @@ export function Chip({
   );
 }
 
-export function ChipRow(viewProps) {
+export function ChipRow({ style, ...viewProps }) {
   const styles = useStyles();
-  return <View style={styles.row} {...viewProps} />;
+  return <View style={[styles.row, style]} {...viewProps} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

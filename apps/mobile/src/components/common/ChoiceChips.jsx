@@ -24,7 +24,11 @@ export function ChoiceChips({
   }
 
   return (
-    <ChipRow role={isMultiple ? "group" : "radiogroup"} aria-label={label}>
+    <ChipRow
+      role={isMultiple ? "group" : "radiogroup"}
+      aria-label={label}
+      style={styles.row}
+    >
       {options.map((option) => (
         <Chip
           key={option}
@@ -41,5 +45,6 @@ export function ChoiceChips({
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { minWidth: "48%" },
+  row: { justifyContent: "space-between" },
+  halfWidth: { flexGrow: 0, minWidth: "48.5%" },
 });

@@ -140,7 +140,7 @@ test.describe("a draft", () => {
     await fillPlaceAndAwaitDraft(page, "Harbor");
     await relaunchToHistory(page);
 
-    await pressRow(page, "You have unsaved changes");
+    await pressRow(page, "Unsaved changes");
     await expect(getPlaceField(page)).toHaveValue("Harbor");
     await saveRecord(page);
     await pressRow(page, "Picnic Ants everywhere");
@@ -179,7 +179,7 @@ test.describe("a draft", () => {
     await page.reload();
     await deletePotteryCategory(page);
 
-    await pressRow(page, "You have unsaved changes");
+    await pressRow(page, "Unsaved changes");
     await page.getByTestId("record-save").click();
     await expect(page.getByRole("alert")).toHaveText("Choose a category");
   });

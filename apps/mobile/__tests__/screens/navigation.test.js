@@ -36,7 +36,7 @@ describe("with a record and an anniversary", () => {
     [
       "history calendar",
       ["history", "Show calendar", "Next month"],
-      "No dates here.",
+      "No dates in this period.",
     ],
     ["month chart", ["stats"], "Dates per month"],
     ["record detail", ["history", /Blue Door/], "Delete"],

@@ -67,6 +67,10 @@ describe("ranking", () => {
     expect(findNames("san").filter((name) => !/san/i.test(name))).toEqual([]);
   });
 
+  test("ranks an English prefix by population in another language", () => {
+    expect(findFirstCity("santia", "ru").name).toBe("Сантьяго");
+  });
+
   test("puts a later word after the prefixes", () => {
     const names = findNames("yor");
     expect(names).toContain("York");

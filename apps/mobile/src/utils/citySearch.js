@@ -23,26 +23,28 @@ function collectRowIndexes(index, { keyLists, pattern, areaKeys }) {
 }
 
 function matchTerms(index, { cityKey, areaKeys }, language) {
-  function findCities(pattern, ...keyLists) {
-    return collectRowIndexes(index, { keyLists, pattern, areaKeys }).map(
-      (rowIndex) => readCity(index, rowIndex, language),
+  function findRows(pattern, ...keyLists) {
+    return collectRowIndexes(index, { keyLists, pattern, areaKeys });
+  }
+
+  function hasFamiliarName(rowIndex) {
+    return [language, "en"].some((code) =>
+      getCityKey(readCity(index, rowIndex, code).name).includes(cityKey),
     );
   }
 
   const prefix = `\t${cityKey}`;
-  const exactMatches = findCities(
-    `${prefix}\t`,
-    index.nameKeys,
-    index.aliasKeys,
-  );
-  const prefixMatches = findCities(prefix, index.nameKeys, index.wordKeys);
-  // A match in another language's name, like Shantou for "san", looks unrelated.
-  const visibleMatches = prefixMatches.filter(({ name }) =>
-    getCityKey(name).includes(cityKey),
-  );
-  const cities = [...exactMatches, ...visibleMatches, ...prefixMatches];
+  const prefixRows = findRows(prefix, index.nameKeys, index.wordKeys);
+  const rowIndexes = new Set([
+    ...findRows(`${prefix}\t`, index.nameKeys, index.aliasKeys),
+    // A match in a third language, like Shantou for "san", looks unrelated.
+    ...prefixRows.filter(hasFamiliarName),
+    ...prefixRows,
+  ]);
   // So do prefixes of nicknames and former names.
-  return cities.length > 0 ? cities : findCities(prefix, index.aliasKeys);
+  return rowIndexes.size > 0
+    ? [...rowIndexes]
+    : findRows(prefix, index.aliasKeys);
 }
 
 /**
@@ -73,10 +75,10 @@ function parseQuery(query) {
 /** Ranks exact matches, then prefixes, then later words, each by population. */
 export function searchCities(index, query, language) {
   for (const terms of parseQuery(query)) {
-    const cities = matchTerms(index, terms, language);
-    const citiesById = new Map(cities.map((city) => [city.id, city]));
-    if (cities.length > 0)
-      return [...citiesById.values()].slice(0, MAX_RESULTS);
+    const rowIndexes = matchTerms(index, terms, language).slice(0, MAX_RESULTS);
+    if (rowIndexes.length > 0) {
+      return rowIndexes.map((rowIndex) => readCity(index, rowIndex, language));
+    }
   }
   return [];
 }

@@ -31,7 +31,7 @@ function CityResults({ cities, onSelect }) {
           key={index}
           testID="city-option"
           label={name}
-          detail={[region, country].filter(Boolean).join(", ")}
+          detail={region ? t("city.area", { region, country }) : country}
           trailing={null}
           style={styles.result}
           onPress={() => onSelect({ name, lat, lon })}

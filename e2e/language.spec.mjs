@@ -1,4 +1,4 @@
-import { openTab } from "./support/actions.mjs";
+import { openSettings, openTab } from "./support/actions.mjs";
 import { getCategoryRow } from "./support/categories.mjs";
 import { installClock } from "./support/clock.mjs";
 import { expect, test } from "./support/fixtures.mjs";
@@ -37,4 +37,19 @@ test("Korean applies at once and is kept after a restart", async ({ page }) => {
 
   await page.reload();
   await expect(page.getByRole("tab")).toHaveText(KOREAN_TAB_LABELS);
+});
+
+test.describe("on a small phone in the last language", () => {
+  test.use({ locale: "vi-VN", viewport: { width: 320, height: 568 } });
+
+  test("the language sheet opens at the selected option", async ({ page }) => {
+    await page.goto("/?sample=0");
+    await openSettings(page);
+
+    await page.getByTestId("open-language").click();
+
+    await expect(page.getByRole("radio", { checked: true })).toBeInViewport({
+      ratio: 1,
+    });
+  });
 });

@@ -1,10 +1,12 @@
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Row } from "./Row";
 import { Sheet } from "./Sheet";
+
+const VISIBLE_PRECEDING_ROWS = 4.5;
 
 export function RadioRow({ isSelected, ...rowProps }) {
   const { colors } = useTheme();
@@ -28,11 +30,17 @@ export function RadioRow({ isSelected, ...rowProps }) {
  */
 export function OptionSheet({ title, options, value, onChange, children }) {
   const [isOpen, setIsOpen] = useState(false);
+  const scrollViewRef = useRef(null);
   const selectedOption = options.find((option) => option.value === value);
 
   function openSheet() {
     Keyboard.dismiss();
     setIsOpen(true);
+  }
+
+  function scrollToRow({ nativeEvent: { layout } }) {
+    const y = Math.max(0, layout.y - VISIBLE_PRECEDING_ROWS * layout.height);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 
   function selectOption(option) {
@@ -44,7 +52,12 @@ export function OptionSheet({ title, options, value, onChange, children }) {
     <>
       {children(openSheet, selectedOption)}
       {isOpen && (
-        <Sheet isOpen title={title} onClose={() => setIsOpen(false)}>
+        <Sheet
+          isOpen
+          title={title}
+          scrollViewRef={scrollViewRef}
+          onClose={() => setIsOpen(false)}
+        >
           <View role="radiogroup" aria-label={title}>
             {options.map((option) => (
               <RadioRow
@@ -53,6 +66,7 @@ export function OptionSheet({ title, options, value, onChange, children }) {
                 label={option.label}
                 detail={option.detail}
                 isSelected={option === selectedOption}
+                onLayout={option === selectedOption ? scrollToRow : undefined}
                 onPress={() => selectOption(option)}
               />
             ))}

@@ -13,7 +13,7 @@ import {
 const DINNER_IDEAS = [
   "Finally try that little restaurant you always walk past",
   "Order for each other and keep it secret until it arrives",
-  "Arrive separately and pretend it’s your first dinner date",
+  "Arrive separately and pretend it's your first dinner date",
 ];
 
 function getIdea(page) {

@@ -1,7 +1,6 @@
 import {
   getControl,
   getDialog,
-  openSettings,
   openTab,
   pressButton,
   pressRow,

@@ -120,10 +120,10 @@ describe.each([1, 2, 32, 200])("with %i segments", (segmentCount) => {
   test("a name is hidden or stays between the hub and the emoji", () => {
     fc.assert(
       fc.property(layoutArbitrary, (layout) => {
-        const { label, nameEnd, nameFontSize } = layout;
-        if (nameFontSize === undefined) return;
+        const { label, nameEnd, name } = layout;
+        if (name === null) return;
         expect(nameEnd).toBeLessThanOrEqual(layout.emojiStart);
-        expect(nameEnd - label.length * nameFontSize).toBeGreaterThanOrEqual(
+        expect(nameEnd - label.length * name.fontSize).toBeGreaterThanOrEqual(
           layout.hubRadius,
         );
       }),
@@ -138,8 +138,8 @@ test.each([
   ["W".repeat(30), 2, false],
 ])("the name %s on %i segments is shown: %s", (label, count, isShown) => {
   const [segment] = buildSegments(Array(count).fill(false), label);
-  const { nameFontSize } = getLabelLayout(segment, 0, buildGeometry(340));
-  expect(nameFontSize !== undefined).toBe(isShown);
+  const { name } = getLabelLayout(segment, 0, buildGeometry(340));
+  expect(name !== null).toBe(isShown);
 });
 
 test("a favorite's segment is three times as wide", () => {

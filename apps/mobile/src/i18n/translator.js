@@ -1,6 +1,7 @@
 import { I18n } from "i18n-js";
-import { de, en, es, fr, ja, ko, pt, ru, vi, zh } from "make-plural";
+import { de, en, es, fr, ja, ko, pt_PT as pt, ru, vi, zh } from "make-plural";
 
+// CLDR's Brazilian rule gives "0 foto", but everyday usage is "0 fotos".
 export const PLURAL_RULES = { de, en, es, fr, ja, ko, pt, ru, vi, zh };
 
 /** Returns t(key, params). `params.count` selects the plural form. */

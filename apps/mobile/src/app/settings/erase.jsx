@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { MessageCard } from "@/components/common/MessageCard";
@@ -24,6 +25,7 @@ export default function EraseScreen() {
         emoji="🗑️"
         title={t("erase.heading")}
         message={t("erase.message")}
+        style={styles.card}
       >
         <Button
           variant="danger"
@@ -44,3 +46,7 @@ export default function EraseScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginVertical: 0 },
+});

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
+    rowGap: 2,
     paddingVertical: 2,
   },
 });

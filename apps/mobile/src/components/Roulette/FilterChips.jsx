@@ -3,9 +3,12 @@ import { memo } from "react";
 import { Chip, ChipRow } from "@/components/common/Chip";
 import { OptionSheet } from "@/components/common/OptionSheet";
 import { useAutoTimeOfDay } from "@/hooks/useCandidates";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import { useText } from "@/hooks/useText";
 import { BUDGETS, TIMES_OF_DAY } from "@/utils/model";
+
+const MIN_WIDTH_WITH_ICON = 340;
 
 /** The sheets stay closed during a spin: iOS presents one modal at a time. */
 export const FilterChips = memo(function FilterChips({ isSpinning }) {
@@ -14,6 +17,7 @@ export const FilterChips = memo(function FilterChips({ isSpinning }) {
   const hasCity = useSetting("city") !== null;
   const autoTimeOfDay = useAutoTimeOfDay();
   const updateSettings = useUpdateSettings();
+  const hasRoomForIcon = useContentWidth() >= MIN_WIDTH_WITH_ICON;
 
   function changeFilters(changes) {
     updateSettings({ filters: { ...filters, ...changes } });
@@ -42,7 +46,7 @@ export const FilterChips = memo(function FilterChips({ isSpinning }) {
       >
         {(openSheet, { value, label }) => (
           <Chip
-            icon={value === null ? null : Wallet}
+            icon={value !== null && hasRoomForIcon ? Wallet : null}
             aria-label={`${t("filters.budget")}: ${label}`}
             label={value === null ? t("filters.budget") : label}
             isSelected={value !== null}

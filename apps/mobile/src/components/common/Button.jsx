@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.raised,
   },
   secondary: { minHeight: 48, backgroundColor: colors.accentTint },
-  danger: { minHeight: 48, backgroundColor: colors.dangerTint },
+  danger: { minHeight: 48, backgroundColor: colors.dangerFill },
   fill: { borderRadius: radii.control },
   content: { ...centeredContent, flexDirection: "row", gap: spacing.sm },
   label: { flexShrink: 1 },

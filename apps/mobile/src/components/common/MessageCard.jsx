@@ -5,9 +5,9 @@ import { Card } from "./Card";
 import { EmojiDisc } from "./EmojiDisc";
 
 /** `children` are the actions. */
-export function MessageCard({ emoji, title, message, children }) {
+export function MessageCard({ emoji, title, message, style, children }) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       {emoji ? (
         <EmojiDisc emoji={emoji} size={76} style={styles.picture} />
       ) : null}

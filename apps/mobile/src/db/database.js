@@ -60,8 +60,10 @@ async function migrateDatabase(database, migrations) {
 export async function initializeDatabase(connection, migrations = MIGRATIONS) {
   // secure_delete overwrites deleted rows, so erased notes are not recoverable.
   // cache_size allows 16 MB, which holds the indexes of 20,000 records.
+  // page_size affects only a new file; a full search then needs fewer reads.
   await connection.execAsync(
-    "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -16000",
+    `PRAGMA page_size = 16384; PRAGMA cache_size = -16000;
+     PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`,
   );
   const database = createDatabase(connection);
   await migrateDatabase(database, migrations);

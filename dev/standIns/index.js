@@ -34,6 +34,7 @@ function createPhotoPicker({ isCameraDenied }) {
   document.addEventListener("change", labelFilesAsImages, { capture: true });
   return {
     ...photoPicker,
+    async deleteCopies() {},
     pickPhotos: async (options) =>
       isCameraDenied && options.source === "camera"
         ? { isDenied: true, uris: [] }

@@ -38,7 +38,9 @@ export function createFormatters({
   }
 
   function formatDay(day, formatName = "long") {
-    const text = formatInstant(`${day}T12:00:00Z`, DAY_FORMATS[formatName]);
+    const text = formatInstant(`${day}T12:00:00Z`, DAY_FORMATS[formatName])
+      // Russian's abbreviation for "year" must not wrap onto a line of its own.
+      .replace(" г.", "\u00a0г.");
     if (!CAPITALIZED_FORMATS.includes(formatName)) return text;
     return text[0].toUpperCase() + text.slice(1);
   }

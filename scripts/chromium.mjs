@@ -20,7 +20,7 @@ function findChromiumOnPath() {
 }
 
 /** Returns Playwright launch options for the Chromium installed on the system. */
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(extraFlags = []) {
   const executablePath = process.env.CHROMIUM_PATH || findChromiumOnPath();
   if (!executablePath) {
     throw new Error(
@@ -28,5 +28,5 @@ export function getChromiumLaunchOptions() {
         "Install Chromium or set CHROMIUM_PATH to its executable.",
     );
   }
-  return { executablePath, args: LAUNCH_FLAGS };
+  return { executablePath, args: [...LAUNCH_FLAGS, ...extraFlags] };
 }

@@ -33,9 +33,11 @@ export function previewBackup(page, contents) {
 /** Commits the previewed backup. `mode` is "merge" or "replace". */
 export async function commitImport(page, mode) {
   await page.getByTestId(`import-${mode}`).click();
-  await page.getByText("Backup imported").waitFor();
+  const toast = page.getByText("Backup imported");
+  await toast.waitFor();
   // Until it expires, the toast covers controls at the top of the screen.
   await page.clock.fastForward(TOAST_DURATION_MS);
+  await toast.waitFor({ state: "hidden" });
 }
 
 /** Restores `contents` from the welcome screen and opens History. */

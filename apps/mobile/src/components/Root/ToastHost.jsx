@@ -93,6 +93,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     boxShadow: shadows.raised,
   },
-  compactToast: { paddingVertical: spacing.md },
+  // While it fades out, it must not take the taps on the header's buttons.
+  compactToast: { paddingVertical: spacing.md, pointerEvents: "none" },
   title: { ...typography.smallLabel, color: colors.text },
 }));

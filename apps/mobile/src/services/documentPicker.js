@@ -5,10 +5,11 @@
  * - deleteCopies() deletes the copies that a killed app has left behind.
  */
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 import { MAX_FILE_BYTES } from "@/utils/backup/format";
 import { createId } from "./createId";
+import { deleteCacheDirectory } from "./files";
 
 const COPY_DIRECTORY = "DocumentPicker";
 
@@ -47,7 +48,6 @@ export const documentPicker = {
   },
 
   async deleteCopies() {
-    const directory = new Directory(Paths.cache, COPY_DIRECTORY);
-    if (directory.exists) directory.delete();
+    deleteCacheDirectory(COPY_DIRECTORY);
   },
 };

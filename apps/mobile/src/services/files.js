@@ -29,6 +29,10 @@ function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
 }
 
+export function deleteCacheDirectory(name) {
+  deleteIfPresent(new Directory(Paths.cache, name));
+}
+
 export const files = {
   getUri: async (path) => getFile(path).uri,
 
@@ -60,9 +64,7 @@ export const files = {
   },
 
   async clearCaches() {
-    for (const name of CACHE_SUBDIRECTORIES) {
-      deleteIfPresent(new Directory(Paths.cache, name));
-    }
+    for (const name of CACHE_SUBDIRECTORIES) deleteCacheDirectory(name);
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 

@@ -6,13 +6,13 @@
  * - getPendingUris() -> the photos of a pick during which Android killed the app
  * - deleteCopies() deletes the picked files, and those that Android's crop leaves
  */
-import { Directory, Paths } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { deleteCacheDirectory } from "./files";
 
 // Quality 1 leaves the lossy compression to the image encoder.
 const IMAGE_OPTIONS = { mediaTypes: ["images"], quality: 1 };
@@ -65,7 +65,6 @@ export const photoPicker = {
   },
 
   async deleteCopies() {
-    const directory = new Directory(Paths.cache, "ImagePicker");
-    if (directory.exists) directory.delete();
+    deleteCacheDirectory("ImagePicker");
   },
 };

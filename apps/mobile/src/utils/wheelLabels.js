@@ -24,10 +24,10 @@ function listLineBreaks(name) {
 
 /** Returns the largest { fontSize, lines } that fits between `start` and `end`. */
 function fitName(name, { start, end, radians, maxFontSize }) {
-  for (const fontSize of NAME_FONT_SIZES.filter(
-    (size) => size <= maxFontSize,
-  )) {
-    const lines = listLineBreaks(name).find((option) => {
+  const options = listLineBreaks(name);
+  const fontSizes = NAME_FONT_SIZES.filter((size) => size <= maxFontSize);
+  for (const fontSize of fontSizes) {
+    const lines = options.find((option) => {
       const widths = option.map((line) => estimateTextWidth(line, fontSize));
       const nameStart = end - Math.max(...widths);
       const minWidth = fontSize * MIN_WIDTHS_BY_LINE_COUNT[option.length];
